@@ -1,0 +1,3 @@
+export type Analytics = {
+  track(name: string): Promise<void>;
+};
