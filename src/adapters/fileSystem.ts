@@ -1,0 +1,31 @@
+import RNFS from 'react-native-fs';
+
+import type { FileSystem } from '../platform/FileSystem';
+import { toFileUri } from './fileUri';
+
+export const fileSystem: FileSystem = {
+  documentDirectory: RNFS.DocumentDirectoryPath,
+  cacheDirectory: RNFS.CachesDirectoryPath,
+  toUri: toFileUri,
+  exists: path => RNFS.exists(path),
+  getSize: async path => (await RNFS.stat(path)).size,
+  getFreeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
+  async listFileNames(directory) {
+    const entries = await RNFS.readDir(directory);
+    return entries.filter(entry => entry.isFile()).map(entry => entry.name);
+  },
+  // Android ignores the option: its manifest disables backup for the whole app.
+  makeDirectory: (directory, options) =>
+    RNFS.mkdir(directory, options && { NSURLIsExcludedFromBackupKey: options.excludeFromBackup }),
+  move: (sourcePath, destinationPath) => RNFS.moveFile(sourcePath, destinationPath),
+  async remove(path) {
+    if (await RNFS.exists(path)) await RNFS.unlink(path);
+  },
+  readText: path => RNFS.readFile(path, 'utf8'),
+  readBase64: path => RNFS.readFile(path, 'base64'),
+  writeBase64: (path, base64) => RNFS.writeFile(path, base64, 'base64'),
+  appendText: (path, text) => RNFS.appendFile(path, text, 'utf8'),
+  async appendFile(sourcePath, destinationPath) {
+    await RNFS.appendFile(destinationPath, await RNFS.readFile(sourcePath, 'base64'), 'base64');
+  },
+};
