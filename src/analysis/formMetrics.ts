@@ -1,0 +1,105 @@
+import { getSeparationSeries, getTrunkTiltSeries, type AngleSample } from './bodyAngles';
+import {
+  estimateStature,
+  getValidTimeFraction,
+  toBodyFrames,
+  type BodyFrame,
+  type PoseClip,
+} from './bodyFrames';
+import { getMidpoint, type Point } from './geometry';
+import { findMaximum, sliceByTime } from './timeSeries';
+import type { AnalysisOptions, FormMetrics } from './types';
+import { getSmoothedTrack, getSpeedSeries } from './wristMotion';
+
+export type MetricOptions = Pick<AnalysisOptions, 'kind' | 'heightCm' | 'wristSide'> &
+  Partial<Pick<AnalysisOptions, 'slowMotionFactor'>>;
+
+/** `t` is file time, and the smoothed position is normalised like a landmark's. */
+export type WristSample = Point & { t: number; metersPerSecond: number };
+
+export type FormMeasurement = {
+  metrics: FormMetrics;
+  /** Indexes into `frames` of the two angle maxima. */
+  maxTiltPoseIndex: number;
+  maxSeparationPoseIndex: number | null;
+  /** The trail and speed curve of the `wristSide` wrist: one sample for each valid frame. */
+  wristSamples: WristSample[];
+};
+
+/** Bat-head speed as a multiple of the lead wrist's speed. */
+const BAT_HEAD_FACTOR = 1.6;
+const KMH_PER_METER_PER_SECOND = 3.6;
+
+/** The tolerance keeps exactly 60% valid from failing through rounded timestamps. */
+const MIN_VALID_TIME_FRACTION = 0.6 - 0.001;
+/** A median needs three samples. */
+const MIN_VALID_FRAME_COUNT = 3;
+
+// All durations are real time.
+const MOTION_WINDOW_MS = 200;
+const SPEED_WINDOW_MS = 66;
+const PEAK_SEARCH_RADIUS_MS = 100;
+const ANGLE_WINDOW_BEFORE_PEAK_MS = 500;
+const ANGLE_WINDOW_AFTER_PEAK_MS = 300;
+
+/** Locates the swing or pitch by sustained movement, which a tracking error rarely imitates. */
+function findMotionTime(frames: BodyFrame[], { kind, wristSide }: MetricOptions): number {
+  const track = getSmoothedTrack(frames, ({ joints }) =>
+    kind === 'swing'
+      ? getMidpoint(joints.leftWrist, joints.rightWrist)
+      : joints[`${wristSide}Wrist`],
+  );
+  return (
+    findMaximum(getSpeedSeries(track, MOTION_WINDOW_MS), sample => sample.pixelsPerSecond)?.t ?? 0
+  );
+}
+
+/** Returns the metrics with the series behind them, or `null` if the body is not clearly visible. */
+export function measureForm(clip: PoseClip, options: MetricOptions): FormMeasurement | null {
+  const { kind, heightCm, wristSide, slowMotionFactor = 1 } = options;
+  if (getValidTimeFraction(clip.frames) < MIN_VALID_TIME_FRACTION) return null;
+  const frames = toBodyFrames(clip, slowMotionFactor);
+  if (frames.length < MIN_VALID_FRAME_COUNT) return null;
+
+  const wristTrack = getSmoothedTrack(frames, ({ joints }) => joints[`${wristSide}Wrist`]);
+  const wristSpeeds = getSpeedSeries(wristTrack, SPEED_WINDOW_MS);
+  const motionMs = findMotionTime(frames, options);
+  const peak = findMaximum(
+    sliceByTime(wristSpeeds, motionMs - PEAK_SEARCH_RADIUS_MS, motionMs + PEAK_SEARCH_RADIUS_MS),
+    sample => sample.pixelsPerSecond,
+  );
+  if (!peak) return null;
+
+  const startMs = peak.t - ANGLE_WINDOW_BEFORE_PEAK_MS;
+  const endMs = peak.t + ANGLE_WINDOW_AFTER_PEAK_MS;
+  const findMaximumAngle = (series: AngleSample[]) =>
+    findMaximum(sliceByTime(series, startMs, endMs), sample => sample.angleDeg);
+  const tilt = findMaximumAngle(getTrunkTiltSeries(frames));
+  const separation = findMaximumAngle(getSeparationSeries(frames));
+  const staturePixels = estimateStature(sliceByTime(frames, startMs, endMs));
+  if (!tilt || staturePixels === 0) return null;
+
+  const metersPerPixel = heightCm / 100 / staturePixels;
+  const wristSpeedKmh = peak.pixelsPerSecond * metersPerPixel * KMH_PER_METER_PER_SECOND;
+  return {
+    metrics: {
+      maxTrunkTiltDeg: tilt.angleDeg,
+      maxHipShoulderSepDeg: separation?.angleDeg ?? null,
+      swingSpeedKmh: kind === 'swing' ? wristSpeedKmh * BAT_HEAD_FACTOR : null,
+      peakFrame: peak.poseIndex,
+    },
+    maxTiltPoseIndex: tilt.poseIndex,
+    maxSeparationPoseIndex: separation?.poseIndex ?? null,
+    wristSamples: wristSpeeds.map(({ t, x, y, pixelsPerSecond }) => ({
+      t: t * slowMotionFactor,
+      x: x / clip.width,
+      y: y / clip.height,
+      metersPerSecond: pixelsPerSecond * metersPerPixel,
+    })),
+  };
+}
+
+/** Returns `null` if the body is not clearly visible. `peakFrame` indexes `clip.frames`. */
+export function computeFormMetrics(clip: PoseClip, options: MetricOptions): FormMetrics | null {
+  return measureForm(clip, options)?.metrics ?? null;
+}
