@@ -32,12 +32,14 @@ export const SAMPLE_PLAYER = {
 } as const;
 
 /** Factors on the keyframes' speed, sideways lean and shoulder elevation. */
-const MOTION_VARIATIONS = [
+type MotionVariation = { tempo: number; lean: number; elevation: number };
+
+const MOTION_VARIATIONS: [MotionVariation, ...MotionVariation[]] = [
   { tempo: 1, lean: 1, elevation: 1 },
   { tempo: 0.84, lean: 1.3, elevation: 0.7 },
   { tempo: 0.92, lean: 1.15, elevation: 0.85 },
   { tempo: 1.08, lean: 0.8, elevation: 1.15 },
-] as const;
+];
 
 /** Contact or release is at this fraction of the clip's duration. */
 const CONTACT_POSITION = 0.56;
