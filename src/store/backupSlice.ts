@@ -1,0 +1,5 @@
+import type { SliceContext } from './types';
+
+export type BackupSlice = object;
+
+export const createBackupSlice: (context: SliceContext) => BackupSlice = () => ({});

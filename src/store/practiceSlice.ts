@@ -1,0 +1,5 @@
+import type { SliceContext } from './types';
+
+export type PracticeSlice = object;
+
+export const createPracticeSlice: (context: SliceContext) => PracticeSlice = () => ({});
