@@ -21,7 +21,15 @@ export const fileSystem: FileSystem = {
   async remove(path) {
     if (await RNFS.exists(path)) await RNFS.unlink(path);
   },
-  readText: path => RNFS.readFile(path, 'utf8'),
+  // `fetch` decodes UTF-8 natively. RNFS.readFile decodes byte by byte in JavaScript, which takes
+  // too much memory for a large export.
+  async readText(path) {
+    const response = await fetch(toFileUri(path));
+    const text: string | null = await response.text();
+    // iOS resolves with null for invalid UTF-8.
+    if (text === null) throw new Error(`"${path}" is not UTF-8 text.`);
+    return text;
+  },
   readBase64: path => RNFS.readFile(path, 'base64'),
   writeBase64: (path, base64) => RNFS.writeFile(path, base64, 'base64'),
   appendText: (path, text) => RNFS.appendFile(path, text, 'utf8'),

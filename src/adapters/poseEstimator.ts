@@ -1,25 +1,10 @@
 import NativeVideoPose, { FULL_FRAME } from '../../modules/video-pose/src/NativeVideoPose';
-import type { Landmark, PoseEstimator, VideoSegment } from '../platform/PoseEstimator';
+import { selectFrameTimestamps } from '../analysis/frameSelection';
+import type { Landmark, PoseEstimator } from '../platform/PoseEstimator';
 import type { CropRectangle } from '../platform/VideoDecoder';
 import { videoDecoder } from './videoDecoder';
 
-/** Absorbs timestamp rounding, so that a 30 fps limit keeps every frame of a 30 fps clip. */
-const FRAME_INTERVAL_TOLERANCE = 0.9;
-
 let lastJobId = 0;
-
-function selectTimestamps(frameTimestampsMs: number[], video: VideoSegment): number[] {
-  const minIntervalMs =
-    video.maxFrameRate === null ? 0 : (1000 / video.maxFrameRate) * FRAME_INTERVAL_TOLERANCE;
-  const selectedMs: number[] = [];
-  let earliestMs = video.startMs;
-  for (const timeMs of frameTimestampsMs) {
-    if (timeMs < earliestMs || timeMs > video.endMs) continue;
-    selectedMs.push(timeMs);
-    earliestMs = timeMs + minIntervalMs;
-  }
-  return selectedMs;
-}
 
 function toFrameCoordinates({ x, y, score }: Landmark, crop: CropRectangle): Landmark {
   return { x: crop.x + x * crop.width, y: crop.y + y * crop.height, score };
@@ -29,7 +14,7 @@ export const poseEstimator: PoseEstimator = {
   async run(video, onProgress, signal) {
     const { frameTimestampsMs } = await videoDecoder.probeVideo(video.path);
     if (signal.aborted) throw new Error('Pose estimation was cancelled.');
-    const timestampsMs = selectTimestamps(frameTimestampsMs, video);
+    const timestampsMs = selectFrameTimestamps(frameTimestampsMs, video);
     if (timestampsMs.length === 0) return [];
 
     const jobId = ++lastJobId;

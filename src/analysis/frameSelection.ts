@@ -1,0 +1,17 @@
+import type { VideoSegment } from '../platform/PoseEstimator';
+
+/** Absorbs the rounding of timestamps to a container's time base. */
+const TIMESTAMP_TOLERANCE_MS = 1;
+
+/** Returns the ascending `timestampsMs` that lie in the segment's range, thinned to its frame rate. */
+export function selectFrameTimestamps(
+  timestampsMs: readonly number[],
+  { startMs, endMs, maxFrameRate }: VideoSegment,
+): number[] {
+  const inRange = timestampsMs.filter(timeMs => timeMs >= startMs && timeMs <= endMs);
+  if (maxFrameRate === null) return inRange;
+  const intervalIndexes = inRange.map(timeMs =>
+    Math.floor(((timeMs - (inRange[0] ?? 0) + TIMESTAMP_TOLERANCE_MS) * maxFrameRate) / 1000),
+  );
+  return inRange.filter((_, index) => intervalIndexes[index] !== intervalIndexes[index - 1]);
+}
