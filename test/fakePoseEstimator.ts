@@ -1,6 +1,6 @@
-import { selectFrameTimestamps } from '../dev/pose/frameSelection';
+import { buildFrameTimestamps, selectFrameTimestamps } from '../dev/pose/frameTimestamps';
 import type { PoseEstimator, VideoSegment } from '../src/platform/PoseEstimator';
-import { buildFrameTimestamps, buildLandmarks, getSwingPosture, SWING } from './skeletonBuilders';
+import { buildLandmarks, getSwingPosture, SWING } from './skeletonBuilders';
 
 /** The defaults match the default clip of the fake video decoder. */
 type FakeClip = {

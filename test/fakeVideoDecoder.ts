@@ -1,6 +1,7 @@
+import { buildFrameTimestamps } from '../dev/pose/frameTimestamps';
 import type { FileSystem } from '../src/platform/FileSystem';
 import type { FrameRequest, VideoDecoder, VideoInfo } from '../src/platform/VideoDecoder';
-import { buildFrameTimestamps, PORTRAIT_SIZE } from './skeletonBuilders';
+import { PORTRAIT_SIZE } from './skeletonBuilders';
 
 export type FakeVideoDecoder = VideoDecoder & {
   /** Every `extractFrame` request so far. */

@@ -1,3 +1,4 @@
+import { buildFrameTimestamps } from '../dev/pose/frameTimestamps';
 import { toLandmarks } from '../dev/pose/jointLandmarks';
 import type { Point } from '../src/analysis/geometry';
 import type { JointName } from '../src/analysis/landmarks';
@@ -101,11 +102,6 @@ export function getSwingPosture(timeMs: number, peakMs = SWING.peakMs): Posture 
     leftWristX: wristX,
     rightWristX: wristX,
   };
-}
-
-export function buildFrameTimestamps(durationMs: number, frameRate: number): number[] {
-  const frameCount = Math.round((durationMs * frameRate) / 1000);
-  return Array.from({ length: frameCount }, (_, index) => (index * 1000) / frameRate);
 }
 
 type ClipOptions = Camera & {

@@ -126,6 +126,23 @@ describe('tracking errors', () => {
     expectSwingMetrics(buildPoseClip({ getPosture }));
   });
 
+  test('a switch from another person is not taken for the swing', () => {
+    const clip = buildPoseClip({ width: 3840, height: 2160 });
+    const bystander = buildLandmarks(getSwingPosture(0), { ...clip, centerX: 0.15 });
+    clip.frames.slice(0, 30).forEach(frame => (frame.landmarks = bystander));
+    expectSwingMetrics(clip);
+  });
+
+  test('a slower movement nearer to the camera is not taken for the swing', () => {
+    const clip = buildPoseClip({ staturePixels: 400 });
+    for (const frame of clip.frames.slice(120)) {
+      const wristX = getSwingPosture(frame.t, 4500).leftWristX / -2 + 0.2;
+      const posture = { leftWristX: wristX, rightWristX: wristX };
+      frame.landmarks = buildLandmarks(posture, { staturePixels: 1600 });
+    }
+    expectSwingMetrics(clip);
+  });
+
   test('peakFrame counts frames without a pose', () => {
     const clip = removePoses(buildPoseClip(), ({ t }) => t < 1000);
     expect(computeFormMetrics(clip, OPTIONS).peakFrame).toBe(PEAK_FRAME_INDEX);

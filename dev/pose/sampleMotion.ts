@@ -1,6 +1,7 @@
 import type { PoseClip } from '../../src/analysis/bodyFrames';
 import type { Point } from '../../src/analysis/geometry';
 import type { AnalysisKind } from '../../src/analysis/types';
+import { buildFrameTimestamps } from './frameTimestamps';
 import { toLandmarks } from './jointLandmarks';
 import { buildFigure, FIGURE_HEIGHT_CM, type Figure } from './sample/figure';
 import { getRigPose, PITCH_ANIMATION, SWING_ANIMATION } from './sample/keyframes';
@@ -79,16 +80,11 @@ export function getSampleFigure(timeMs: number, options: SampleClipOptions): Fig
   });
 }
 
-export function getSampleTimestamps({ durationMs, frameRate }: SampleClipOptions): number[] {
-  const frameCount = Math.round((durationMs * frameRate) / 1000);
-  return Array.from({ length: frameCount }, (_, index) => (index * 1000) / frameRate);
-}
-
 /** Returns the true pose of every frame that `renderSampleClip` draws for the same options. */
 export function buildSamplePoseClip(overrides: Partial<SampleClipOptions> = {}): PoseClip {
   const options = { ...DEFAULT_SAMPLE_OPTIONS, ...overrides };
   const { scale, origin } = getCamera(options);
-  const frames = getSampleTimestamps(options).map(t => {
+  const frames = buildFrameTimestamps(options.durationMs, options.frameRate).map(t => {
     const entries = Object.entries(getSampleFigure(t, options).joints).map(([name, joint]) => {
       const { x, y } = projectVector(joint);
       return [name, { x: origin.x + x * scale, y: origin.y + y * scale }];

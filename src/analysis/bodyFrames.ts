@@ -86,8 +86,14 @@ function getMeanLegLength({ joints }: BodyFrame): number {
   return (left + right) / 2;
 }
 
+/** Returns the length of torso, thigh and shank together, in pixels. */
+export function getBodyLength(frame: BodyFrame): number {
+  return getTorsoLength(frame) + getMeanLegLength(frame);
+}
+
 /** Estimates standing height in pixels from segment lengths, which a crouch does not change. */
 export function estimateStature(frames: readonly BodyFrame[]): number {
-  const lengths = frames.map(frame => getTorsoLength(frame) + getMeanLegLength(frame));
-  return getPercentile(lengths, SEGMENT_LENGTH_PERCENTILE) / SEGMENT_STATURE_RATIO;
+  return (
+    getPercentile(frames.map(getBodyLength), SEGMENT_LENGTH_PERCENTILE) / SEGMENT_STATURE_RATIO
+  );
 }

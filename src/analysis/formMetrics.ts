@@ -1,6 +1,8 @@
 import { getSeparationSeries, getTrunkTiltSeries, type AngleSample } from './bodyAngles';
 import {
   estimateStature,
+  getBodyLength,
+  getMidHip,
   getValidTimeFraction,
   toBodyFrames,
   type BodyFrame,
@@ -37,21 +39,28 @@ const MIN_VALID_FRAME_COUNT = 3;
 
 // All durations are real time.
 const MOTION_WINDOW_MS = 200;
-const SPEED_WINDOW_MS = 66;
+/** Longer than a frame at 15 fps, so that no single step between frames decides the speed. */
+const SPEED_WINDOW_MS = 75;
 const PEAK_SEARCH_RADIUS_MS = 100;
 const ANGLE_WINDOW_BEFORE_PEAK_MS = 500;
 const ANGLE_WINDOW_AFTER_PEAK_MS = 300;
 
-/** Locates the swing or pitch by sustained movement, which a tracking error rarely imitates. */
+/**
+ * Locates the swing or pitch by the hands' sustained movement, in body lengths from the hips.
+ * Walking up to the phone, a camera pan or a switch to another person does not qualify.
+ */
 function findMotionTime(frames: BodyFrame[], { kind, wristSide }: MetricOptions): number {
-  const track = getSmoothedTrack(frames, ({ joints }) =>
-    kind === 'swing'
-      ? getMidpoint(joints.leftWrist, joints.rightWrist)
-      : joints[`${wristSide}Wrist`],
-  );
-  return (
-    findMaximum(getSpeedSeries(track, MOTION_WINDOW_MS), sample => sample.pixelsPerSecond)?.t ?? 0
-  );
+  const track = getSmoothedTrack(frames, frame => {
+    const { joints } = frame;
+    const hands =
+      kind === 'swing'
+        ? getMidpoint(joints.leftWrist, joints.rightWrist)
+        : joints[`${wristSide}Wrist`];
+    const hip = getMidHip(frame);
+    const bodyLength = getBodyLength(frame);
+    return { x: (hands.x - hip.x) / bodyLength, y: (hands.y - hip.y) / bodyLength };
+  });
+  return findMaximum(getSpeedSeries(track, MOTION_WINDOW_MS), sample => sample.speed)?.t ?? 0;
 }
 
 /** Returns the metrics with the series behind them, or `null` if the body is not clearly visible. */
@@ -66,7 +75,7 @@ export function measureForm(clip: PoseClip, options: MetricOptions): FormMeasure
   const motionMs = findMotionTime(frames, options);
   const peak = findMaximum(
     sliceByTime(wristSpeeds, motionMs - PEAK_SEARCH_RADIUS_MS, motionMs + PEAK_SEARCH_RADIUS_MS),
-    sample => sample.pixelsPerSecond,
+    sample => sample.speed,
   );
   if (!peak) return null;
 
@@ -80,7 +89,7 @@ export function measureForm(clip: PoseClip, options: MetricOptions): FormMeasure
   if (!tilt || staturePixels === 0) return null;
 
   const metersPerPixel = heightCm / 100 / staturePixels;
-  const wristSpeedKmh = peak.pixelsPerSecond * metersPerPixel * KMH_PER_METER_PER_SECOND;
+  const wristSpeedKmh = peak.speed * metersPerPixel * KMH_PER_METER_PER_SECOND;
   return {
     metrics: {
       maxTrunkTiltDeg: tilt.angleDeg,
@@ -90,11 +99,11 @@ export function measureForm(clip: PoseClip, options: MetricOptions): FormMeasure
     },
     maxTiltPoseIndex: tilt.poseIndex,
     maxSeparationPoseIndex: separation?.poseIndex ?? null,
-    wristSamples: wristSpeeds.map(({ t, x, y, pixelsPerSecond }) => ({
+    wristSamples: wristSpeeds.map(({ t, x, y, speed }) => ({
       t: t * slowMotionFactor,
       x: x / clip.width,
       y: y / clip.height,
-      metersPerSecond: pixelsPerSecond * metersPerPixel,
+      metersPerSecond: speed * metersPerPixel,
     })),
   };
 }

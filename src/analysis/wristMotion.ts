@@ -2,10 +2,11 @@ import type { BodyFrame } from './bodyFrames';
 import { getDistance, interpolatePoint, type Point } from './geometry';
 import { findNeighbors, getCenteredWindow, getMedian } from './timeSeries';
 
-/** `t` is in ms of real time, and the position is in pixels. */
-export type TrackPoint = Point & { t: number; poseIndex: number };
+/** `t` is in ms of real time. */
+type TrackPoint = Point & { t: number; poseIndex: number };
 
-type SpeedSample = TrackPoint & { pixelsPerSecond: number };
+/** `speed` is in the position's unit per second. */
+type SpeedSample = TrackPoint & { speed: number };
 
 const MEDIAN_WINDOW_MS = 100;
 
@@ -31,7 +32,7 @@ function getPositionAtTime(track: readonly TrackPoint[], timeMs: number): Point 
   return track[0] && timeMs < track[0].t ? track[0] : track.at(-1);
 }
 
-/** Returns the displacement over the `windowMs` centred on `timeMs`, in pixels per second. */
+/** Returns the displacement over the `windowMs` centred on `timeMs`, per second. */
 function getSpeedAtTime(track: readonly TrackPoint[], timeMs: number, windowMs: number): number {
   const start = getPositionAtTime(track, timeMs - windowMs / 2);
   const end = getPositionAtTime(track, timeMs + windowMs / 2);
@@ -48,6 +49,6 @@ export function getSpeedSeries(track: readonly TrackPoint[], windowMs: number): 
       neighbor => (point.t + (neighbor ?? point).t) / 2,
     );
     const speeds = centersMs.map(timeMs => getSpeedAtTime(track, timeMs, windowMs));
-    return { ...point, pixelsPerSecond: Math.max(...speeds) };
+    return { ...point, speed: Math.max(...speeds) };
   });
 }

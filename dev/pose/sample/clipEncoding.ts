@@ -1,9 +1,9 @@
 import { BufferTarget, CanvasSource, Mp4OutputFormat, Output, QUALITY_HIGH } from 'mediabunny';
 import type { Point } from '../../../src/analysis/geometry';
+import { buildFrameTimestamps } from '../frameTimestamps';
 import {
   getCamera,
   getSampleFigure,
-  getSampleTimestamps,
   projectVector,
   selectVariation,
   toAnimationTime,
@@ -64,7 +64,7 @@ export async function encodeSampleClip(options: SampleClipOptions): Promise<Blob
   });
   output.addVideoTrack(source, { frameRate });
   await output.start();
-  for (const timeMs of getSampleTimestamps(options)) {
+  for (const timeMs of buildFrameTimestamps(options.durationMs, frameRate)) {
     drawFrame(context, timeMs, options);
     await source.add(timeMs / 1000, 1 / frameRate);
   }

@@ -3,6 +3,11 @@ import type { VideoSegment } from '../../src/platform/PoseEstimator';
 /** Absorbs the rounding of timestamps to a container's time base. */
 const TIMESTAMP_TOLERANCE_MS = 1;
 
+export function buildFrameTimestamps(durationMs: number, frameRate: number): number[] {
+  const frameCount = Math.round((durationMs * frameRate) / 1000);
+  return Array.from({ length: frameCount }, (_, index) => (index * 1000) / frameRate);
+}
+
 /** Returns the ascending `timestampsMs` that lie in the segment's range, thinned to its frame rate. */
 export function selectFrameTimestamps(
   timestampsMs: readonly number[],
