@@ -10,6 +10,7 @@ import type { PhotoLibrary } from './platform/PhotoLibrary';
 import type { PoseEstimator } from './platform/PoseEstimator';
 import type { ShareSheet } from './platform/ShareSheet';
 import type { SqlDatabase } from './platform/SqlDatabase';
+import type { SystemAppearance } from './platform/SystemAppearance';
 import type { VideoDecoder } from './platform/VideoDecoder';
 import type { VideoPicker } from './platform/VideoPicker';
 
@@ -26,6 +27,7 @@ export type AppDependencies = CoachDependencies & {
   photoLibrary: PhotoLibrary;
   poseEstimator: PoseEstimator;
   shareSheet: ShareSheet;
+  systemAppearance: SystemAppearance;
   videoDecoder: VideoDecoder;
   videoPicker: VideoPicker;
 };

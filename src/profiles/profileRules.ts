@@ -1,6 +1,8 @@
 import { isCalendarDate } from '../calendar/calendarDate';
+import type { UnitSystem } from '../settings/types';
+import { formatHeight } from '../settings/units';
 import type { FieldErrors } from '../text/fieldErrors';
-import { countCharacters } from '../text/textFormat';
+import { countCharacters, joinDetails } from '../text/textFormat';
 import type { BattingHand, PlayerRole, ProfileInput } from './types';
 
 export const MAX_NAME_LENGTH = 30;
@@ -28,4 +30,13 @@ export function findProfileErrors({ name, heightCm, birthDate }: ProfileInput): 
   }
   if (birthDate !== null && !isCalendarDate(birthDate)) errors.birthDate = 'Choose a real date.';
   return errors;
+}
+
+/** "Two-way · Bats R, throws R · 170 cm" */
+export function describeProfile(profile: ProfileInput, units: UnitSystem): string {
+  return joinDetails([
+    ROLE_LABELS[profile.role],
+    `Bats ${profile.bats}, throws ${profile.throws}`,
+    formatHeight(profile.heightCm, units),
+  ]);
 }

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function CoachPanel(): ReactElement {
+  return <h2>Coach</h2>;
+}

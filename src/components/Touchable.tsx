@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+/** The base of every control: a button role, and the pressed and disabled looks. */
+export function Touchable({ style, disabled, ...pressableProps }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

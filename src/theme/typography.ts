@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+/** PostScript names, which are also the file names in assets/fonts. */
+export const fonts = {
+  regular: 'Rubik-Regular',
+  medium: 'Rubik-Medium',
+  bold: 'Rubik-Bold',
+  script: 'Caveat-SemiBold',
+};
+
+export const textStyles = StyleSheet.create({
+  display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
+  screenTitle: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },
+  title: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
+  heading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  statLarge: {
+    fontFamily: fonts.bold,
+    fontSize: 28,
+    lineHeight: 32,
+    fontVariant: ['tabular-nums'],
+  },
+  stat: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
+  script: { fontFamily: fonts.script, fontSize: 23, lineHeight: 28 },
+  scriptLarge: { fontFamily: fonts.script, fontSize: 28, lineHeight: 34 },
+});
+
+export type TextVariant = keyof typeof textStyles;

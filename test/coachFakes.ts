@@ -1,0 +1,5 @@
+import { MODEL_SOURCE } from '../src/config';
+
+export function createCoachFakes(fileSystem) {
+  return { fileSystem, modelSource: MODEL_SOURCE };
+}
