@@ -1,19 +1,12 @@
 import { getSeparationSeries, getTrunkTiltSeries, type AngleSample } from './bodyAngles';
-import {
-  estimateStature,
-  getBodyLength,
-  getMidHip,
-  getValidTimeFraction,
-  toBodyFrames,
-  type BodyFrame,
-  type PoseClip,
-} from './bodyFrames';
-import { getMidpoint, type Point } from './geometry';
+import { estimateStature, getValidTimeFraction, toBodyFrames, type PoseClip } from './bodyFrames';
+import type { Point } from './geometry';
+import { findMotion } from './motionDetection';
 import { findMaximum, sliceByTime } from './timeSeries';
 import type { AnalysisOptions, FormMetrics } from './types';
 import { getSmoothedTrack, getSpeedSeries } from './wristMotion';
 
-export type MetricOptions = Pick<AnalysisOptions, 'kind' | 'heightCm' | 'wristSide'> &
+type MetricOptions = Pick<AnalysisOptions, 'kind' | 'heightCm' | 'wristSide'> &
   Partial<Pick<AnalysisOptions, 'slowMotionFactor'>>;
 
 /** `t` is file time, and the smoothed position is normalised like a landmark's. */
@@ -24,7 +17,7 @@ export type FormMeasurement = {
   /** Indexes into `frames` of the two angle maxima. */
   maxTiltPoseIndex: number;
   maxSeparationPoseIndex: number | null;
-  /** The trail and speed curve of the `wristSide` wrist: one sample for each valid frame. */
+  /** The trail and speed curve of the `wristSide` wrist: one sample a valid frame of the player. */
   wristSamples: WristSample[];
 };
 
@@ -34,45 +27,23 @@ const KMH_PER_METER_PER_SECOND = 3.6;
 
 /** The tolerance keeps exactly 60% valid from failing through rounded timestamps. */
 const MIN_VALID_TIME_FRACTION = 0.6 - 0.001;
-/** A median needs three samples. */
-const MIN_VALID_FRAME_COUNT = 3;
 
-// All durations are real time.
-const MOTION_WINDOW_MS = 200;
 /** Longer than a frame at 15 fps, so that no single step between frames decides the speed. */
 const SPEED_WINDOW_MS = 75;
 const PEAK_SEARCH_RADIUS_MS = 100;
 const ANGLE_WINDOW_BEFORE_PEAK_MS = 500;
 const ANGLE_WINDOW_AFTER_PEAK_MS = 300;
 
-/**
- * Locates the swing or pitch by the hands' sustained movement, in body lengths from the hips.
- * Walking up to the phone, a camera pan or a switch to another person does not qualify.
- */
-function findMotionTime(frames: BodyFrame[], { kind, wristSide }: MetricOptions): number {
-  const track = getSmoothedTrack(frames, frame => {
-    const { joints } = frame;
-    const hands =
-      kind === 'swing'
-        ? getMidpoint(joints.leftWrist, joints.rightWrist)
-        : joints[`${wristSide}Wrist`];
-    const hip = getMidHip(frame);
-    const bodyLength = getBodyLength(frame);
-    return { x: (hands.x - hip.x) / bodyLength, y: (hands.y - hip.y) / bodyLength };
-  });
-  return findMaximum(getSpeedSeries(track, MOTION_WINDOW_MS), sample => sample.speed)?.t ?? 0;
-}
-
 /** Returns the metrics with the series behind them, or `null` if the body is not clearly visible. */
 export function measureForm(clip: PoseClip, options: MetricOptions): FormMeasurement | null {
   const { kind, heightCm, wristSide, slowMotionFactor = 1 } = options;
   if (getValidTimeFraction(clip.frames) < MIN_VALID_TIME_FRACTION) return null;
-  const frames = toBodyFrames(clip, slowMotionFactor);
-  if (frames.length < MIN_VALID_FRAME_COUNT) return null;
+  const motion = findMotion(toBodyFrames(clip, slowMotionFactor), options);
+  if (!motion) return null;
+  const { frames, timeMs: motionMs } = motion;
 
   const wristTrack = getSmoothedTrack(frames, ({ joints }) => joints[`${wristSide}Wrist`]);
   const wristSpeeds = getSpeedSeries(wristTrack, SPEED_WINDOW_MS);
-  const motionMs = findMotionTime(frames, options);
   const peak = findMaximum(
     sliceByTime(wristSpeeds, motionMs - PEAK_SEARCH_RADIUS_MS, motionMs + PEAK_SEARCH_RADIUS_MS),
     sample => sample.speed,
