@@ -1,4 +1,5 @@
-import { buildFrameTimestamps, selectFrameTimestamps } from '../dev/pose/frameTimestamps';
+import { buildFrameTimestamps } from '../dev/pose/frameTimestamps';
+import { selectFrameTimestamps } from '../src/analysis/frameSelection';
 import type { PoseEstimator, VideoSegment } from '../src/platform/PoseEstimator';
 import { buildLandmarks, getSwingPosture, SWING } from './skeletonBuilders';
 

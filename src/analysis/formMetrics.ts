@@ -28,8 +28,8 @@ const KMH_PER_METER_PER_SECOND = 3.6;
 /** The tolerance keeps exactly 60% valid from failing through rounded timestamps. */
 const MIN_VALID_TIME_FRACTION = 0.6 - 0.001;
 
-/** Longer than a frame at 15 fps, so that no single step between frames decides the speed. */
-const SPEED_WINDOW_MS = 75;
+/** A shorter window follows the jitter of the wrist landmark, and a longer one flattens the peak. */
+const SPEED_WINDOW_MS = 80;
 const PEAK_SEARCH_RADIUS_MS = 100;
 const ANGLE_WINDOW_BEFORE_PEAK_MS = 500;
 const ANGLE_WINDOW_AFTER_PEAK_MS = 300;

@@ -1,4 +1,5 @@
-import { buildFrameTimestamps, selectFrameTimestamps } from '../../dev/pose/frameTimestamps';
+import { buildFrameTimestamps } from '../../dev/pose/frameTimestamps';
+import { selectFrameTimestamps } from '../../src/analysis/frameSelection';
 
 const SEGMENT = { path: '/clip.mp4', startMs: 0, endMs: 1000, maxFrameRate: null, crop: null };
 
