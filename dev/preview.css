@@ -46,6 +46,10 @@ body {
 #phone * {
   scrollbar-width: none;
 }
+/* A browser scrolls a clipping box to reach a focused control. A phone does not. */
+#phone [style*='overflow'] {
+  overflow: clip !important;
+}
 #phone svg {
   flex-shrink: 0;
 }

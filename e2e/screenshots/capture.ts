@@ -45,10 +45,8 @@ export async function captureState(page: Page, name: string, scrollTo?) {
     await page.emulateMedia({ colorScheme });
     await setTextScale(page, textScale);
     await waitForStableLayout(page);
-    await scrollTo?.evaluate(element => {
-      element.scrollIntoView({ block: 'center' });
-      window.scrollTo(0, 0);
-    });
+    await scrollTo?.evaluate(element => element.scrollIntoView({ block: 'center' }));
+    await page.evaluate(() => window.scrollTo(0, 0));
     await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`) });
     if (viewport === USUAL_PHONE) await expectAccessible(page);
   }

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { radii, sizes } from '../theme/measures';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
+import { Icon } from './icons/Icon';
+import type { IconName } from './icons/iconPaths';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -11,6 +13,7 @@ type Props = {
   /** A `radio` or `switch` chip reports `isSelected` to screen readers. */
   role?: 'button' | 'radio' | 'switch';
   isSelected?: boolean;
+  icon?: IconName;
   accessibilityLabel?: string;
   disabled?: boolean;
 };
@@ -28,6 +31,7 @@ export function Chip(props: Props): ReactElement {
       style={styles.target}
     >
       <View style={[styles.pill, isSelected && styles.selected]}>
+        {props.icon && <Icon name={props.icon} size={14} color="textSecondary" />}
         <AppText variant="bodyStrong" color={isSelected ? 'background' : 'text'} numberOfLines={1}>
           {label}
         </AppText>
@@ -39,8 +43,11 @@ export function Chip(props: Props): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   pill: {
+    flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 14,
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
     paddingVertical: 7,
     borderRadius: radii.round,
     borderWidth: 1,

@@ -1,11 +1,26 @@
-import type { ReactElement } from 'react';
+import { useContext, useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from './AppText';
+import { FieldErrorRegistryContext } from './fieldErrorRegistry';
+
+function RegisteredError({ message }: { message: string }): ReactElement {
+  const registry = useContext(FieldErrorRegistryContext);
+  const viewRef = useRef<View>(null);
+
+  useEffect(() => {
+    registry?.add(viewRef);
+    return () => void registry?.delete(viewRef);
+  }, [registry]);
+
+  return (
+    <View ref={viewRef} collapsable={false}>
+      <AppText variant="caption" color="error" role="alert">
+        {message}
+      </AppText>
+    </View>
+  );
+}
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
-  if (!message) return null;
-  return (
-    <AppText variant="caption" color="error" role="alert">
-      {message}
-    </AppText>
-  );
+  return message ? <RegisteredError message={message} /> : null;
 }

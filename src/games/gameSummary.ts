@@ -1,11 +1,18 @@
+import { formatShortDate } from '../calendar/dateFormat';
 import { formatInnings } from '../stats/pitchingStats';
 import { joinDetails } from '../text/textFormat';
-import type { BattingLine, Game, GameCategory, PitchingLine } from './types';
+import type { BattingLine, Game, GameCategory, PitchingDecision, PitchingLine } from './types';
 
 export type GameResult = 'W' | 'L' | 'T';
 type Score = Pick<Game, 'teamScore' | 'oppScore'>;
 
 export const RESULT_LABELS: Record<GameResult, string> = { W: 'Win', L: 'Loss', T: 'Tie' };
+export const DECISION_LABELS: Record<PitchingDecision, string> = {
+  none: 'None',
+  W: 'Win',
+  L: 'Loss',
+  S: 'Save',
+};
 export const CATEGORY_LABELS: Record<GameCategory, string> = {
   sandlot: 'Sandlot',
   youth: 'Youth',
@@ -62,6 +69,13 @@ export function formatPlayerLine({
   const battingText =
     batting && (pitching ? `${batting.h}-for-${batting.ab}` : formatBattingLine(batting));
   return joinDetails([battingText, pitching && formatPitchingLine(pitching)]);
+}
+
+/** The game's row as one sentence, for screen readers. */
+export function describeGame(game: Game): string {
+  const result = getGameResult(game);
+  const resultText = result ? `${RESULT_LABELS[result]} ${formatScore(game)}` : 'no score';
+  return `${getGameTitle(game)}, ${formatShortDate(game.date)}, ${resultText}, ${formatPlayerLine(game)}`;
 }
 
 /** "10–8", or "3–1–1" with ties. `null` when no game has a score. */

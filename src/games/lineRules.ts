@@ -42,7 +42,7 @@ export function findBattingErrors(line: BattingLine, maxCount: number): FieldErr
 export function findBattingWarnings(line: BattingLine): string[] {
   const warnings: string[] = [];
   const outcomeCount = line.ab + line.bb + line.hbp + line.sf + line.sh;
-  if (line.ab <= line.pa && outcomeCount !== line.pa) {
+  if (line.ab <= line.pa && !Number.isNaN(outcomeCount) && outcomeCount !== line.pa) {
     warnings.push(`PA is ${line.pa}, but AB + BB + HBP + SF + SH is ${outcomeCount}.`);
   }
   if (line.h <= line.ab && line.h + line.so > line.ab) {
@@ -63,7 +63,7 @@ export function findPitchingErrors(
     if (!isCountInRange(line[field], fieldMaximum)) {
       errors[field] =
         field === 'outs'
-          ? `Enter 0 to ${formatInteger(maxCount)} innings.`
+          ? `Enter 0 to ${formatInteger(maxCount)} whole innings.`
           : describeCountRange(maxCount);
     }
   }

@@ -1,7 +1,7 @@
 import {
   BATTING_FIELDS,
   PITCHING_FIELDS,
-  PITCHING_RECORD_FIELDS,
+  PITCHING_TOTAL_FIELDS,
   type BattingLine,
   type PitchingLine,
   type PitchingTotals,
@@ -18,23 +18,21 @@ export const EMPTY_PITCHING_LINE: PitchingLine = {
   ...createZeroCounts(PITCHING_FIELDS),
   decision: 'none',
 };
-export const EMPTY_PITCHING_TOTALS: PitchingTotals = createZeroCounts([
-  ...PITCHING_FIELDS,
-  ...PITCHING_RECORD_FIELDS,
-]);
+export const EMPTY_PITCHING_TOTALS: PitchingTotals = createZeroCounts(PITCHING_TOTAL_FIELDS);
 
+/** An invalid count also fills its section, so that it is reported and not dropped. */
 export function isBattingFilled(line: BattingLine): boolean {
-  return BATTING_FIELDS.some(field => line[field] > 0);
+  return BATTING_FIELDS.some(field => line[field] !== 0);
 }
 
 export function isPitchingFilled(line: PitchingLine): boolean {
   return (
-    PITCHING_FIELDS.some(field => line[field] > 0) ||
+    PITCHING_FIELDS.some(field => line[field] !== 0) ||
     line.decision !== 'none' ||
-    (line.pitchCount ?? 0) > 0
+    (line.pitchCount ?? 0) !== 0
   );
 }
 
 export function isPitchingTotalsFilled(totals: PitchingTotals): boolean {
-  return Object.values(totals).some(count => count > 0);
+  return Object.values(totals).some(count => count !== 0);
 }

@@ -9,6 +9,7 @@ export const BATTING_FIELDS = [
 ] as const;
 export const PITCHING_FIELDS = ['outs', 'h', 'r', 'er', 'bb', 'so', 'hbp', 'hrAllowed'] as const;
 export const PITCHING_RECORD_FIELDS = ['appearances', 'wins', 'losses', 'saves'] as const;
+export const PITCHING_TOTAL_FIELDS = [...PITCHING_RECORD_FIELDS, ...PITCHING_FIELDS] as const;
 
 export type GameCategory = (typeof GAME_CATEGORIES)[number];
 export type PitchingDecision = (typeof PITCHING_DECISIONS)[number];

@@ -8,6 +8,8 @@ export type Highlight = {
   /** Unique within a career: "Most hits", "50th hit". */
   title: string;
   value: number;
+  /** What `value` counts. Absent for a milestone. */
+  unit?: string;
   /** "4 hits in a game", "50th hit" */
   description: string;
   /** The games that set it, oldest first. Empty for a milestone inside a past season's totals. */
@@ -56,7 +58,15 @@ function findGameBest(
       const value = getCount(game);
       if (value <= bestValue) continue;
       bestValue = value;
-      best = { kind: 'best', title, value, description: describe(value), games: [game], year };
+      best = {
+        kind: 'best',
+        title,
+        value,
+        unit: 'in a game',
+        description: describe(value),
+        games: [game],
+        year,
+      };
     }
   }
   return best;
@@ -82,7 +92,7 @@ function findHittingStreak(seasons: Season[]): Highlight | null {
   const value = longest.games.length;
   if (value < MIN_STREAK_LENGTH) return null;
   const description = `${value}-game hitting streak`;
-  return { kind: 'best', title: 'Hitting streak', value, description, ...longest };
+  return { kind: 'best', title: 'Hitting streak', value, unit: 'games', description, ...longest };
 }
 
 /** Within a year, past-season totals count before the logged games. */

@@ -3,7 +3,7 @@ import { EMPTY_BATTING_LINE, EMPTY_PITCHING_TOTALS } from '../games/lines';
 import {
   BATTING_FIELDS,
   PITCHING_FIELDS,
-  PITCHING_RECORD_FIELDS,
+  PITCHING_TOTAL_FIELDS,
   type BattingLine,
   type Game,
   type GameCategory,
@@ -33,16 +33,36 @@ export function accumulateCounts<Field extends string>(
   for (const field of fields) total[field] += factor * line[field];
 }
 
-export function sumTotals(
-  games: Pick<Game, 'batting' | 'pitching'>[],
-  pastSeasons: PastSeason[] = [],
-): StatTotals {
-  const totals: StatTotals = {
-    gameCount: games.length,
+export function addTotals(parts: StatTotals[]): StatTotals {
+  const sum: StatTotals = {
+    gameCount: 0,
     battingGameCount: 0,
     batting: { ...EMPTY_BATTING_LINE },
     pitching: { ...EMPTY_PITCHING_TOTALS },
   };
+  for (const part of parts) {
+    accumulateCounts(sum, part, ['gameCount', 'battingGameCount']);
+    accumulateCounts(sum.batting, part.batting, BATTING_FIELDS);
+    accumulateCounts(sum.pitching, part.pitching, PITCHING_TOTAL_FIELDS);
+  }
+  return sum;
+}
+
+function convertToTotals({ gameCount, batting, pitching }: PastSeason): StatTotals {
+  return {
+    gameCount,
+    battingGameCount: batting ? gameCount : 0,
+    batting: batting ?? EMPTY_BATTING_LINE,
+    pitching: pitching ?? EMPTY_PITCHING_TOTALS,
+  };
+}
+
+export function sumTotals(
+  games: Pick<Game, 'batting' | 'pitching'>[],
+  pastSeasons: PastSeason[] = [],
+): StatTotals {
+  const totals = addTotals(pastSeasons.map(convertToTotals));
+  totals.gameCount += games.length;
   for (const { batting, pitching } of games) {
     if (batting) {
       totals.battingGameCount += 1;
@@ -54,16 +74,6 @@ export function sumTotals(
       if (pitching.decision === 'W') totals.pitching.wins += 1;
       if (pitching.decision === 'L') totals.pitching.losses += 1;
       if (pitching.decision === 'S') totals.pitching.saves += 1;
-    }
-  }
-  for (const { gameCount, batting, pitching } of pastSeasons) {
-    totals.gameCount += gameCount;
-    if (batting) {
-      totals.battingGameCount += gameCount;
-      accumulateCounts(totals.batting, batting, BATTING_FIELDS);
-    }
-    if (pitching) {
-      accumulateCounts(totals.pitching, pitching, [...PITCHING_FIELDS, ...PITCHING_RECORD_FIELDS]);
     }
   }
   return totals;

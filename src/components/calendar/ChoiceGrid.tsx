@@ -12,7 +12,7 @@ type Props = {
   onSelect(value: number): void;
 };
 
-/** The calendar's years or months, four to a row. */
+/** The calendar's years or months, four to a row where they fit. */
 export function ChoiceGrid(props: Props): ReactElement {
   const { label, values, selectedValue, maxValue, getLabel, onSelect } = props;
   return (
@@ -33,6 +33,6 @@ export function ChoiceGrid(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.lg },
-  cell: { width: '25%', paddingHorizontal: 2, paddingVertical: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
+  cell: { minWidth: '25%', padding: spacing.xs },
 });

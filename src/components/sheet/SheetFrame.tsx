@@ -21,7 +21,7 @@ export type SheetFrameProps = PropsWithChildren<{
   footer?: ReactNode;
   /** Shown above the footer, where it is visible at any scroll offset. */
   errorMessage?: string | null;
-  /** The content scrolls to its top whenever this value changes. */
+  /** Whenever this value changes, the content scrolls to its first field error, or else to its top. */
   scrollResetKey?: unknown;
 }>;
 
@@ -43,7 +43,7 @@ export function SheetFrame(props: Props): ReactElement {
 
   return (
     <SheetSurface
-      contentHeight={size === 'full' ? Infinity : headerHeight + bodyHeight + footerHeight}
+      contentHeight={size === 'full' ? null : headerHeight + bodyHeight + footerHeight}
       canSwipeToClose={props.canSwipeToClose}
       isContentDraggable={size === 'content'}
       onBackdropPress={() => isActive && onRequestClose()}

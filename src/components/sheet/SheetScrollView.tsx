@@ -1,43 +1,59 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { spacing } from '../../theme/measures';
+import { FieldErrorRegistryContext, type FieldErrorRegistry } from '../fieldErrorRegistry';
 
 type Props = PropsWithChildren<{ resetKey: unknown; onHeightChange(height: number): void }>;
+
+/** Keeps the field above an error message in view. */
+const ERROR_TOP_MARGIN = 120;
 
 export function SheetScrollView({ resetKey, onHeightChange, children }: Props): ReactElement {
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
+  const [errorRegistry] = useState<FieldErrorRegistry>(() => new Set());
 
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [resetKey]);
+  useEffect(() => {
+    const content = contentRef.current;
+    if (!content) return;
+    if (errorRegistry.size === 0) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    let firstErrorY = Infinity;
+    for (const errorRef of errorRegistry) {
+      errorRef.current?.measureLayout(content, (_x, y) => {
+        firstErrorY = Math.min(firstErrorY, y);
+        const offset = Math.max(0, firstErrorY - ERROR_TOP_MARGIN);
+        scrollRef.current?.scrollTo({ y: offset, animated: false });
+      });
+    }
+  }, [resetKey, errorRegistry]);
 
   /** The keyboard shrinks the viewport, and iOS does not scroll the focused input back into it. */
   function revealFocusedInput(event: LayoutChangeEvent): void {
     if (!Keyboard.isVisible() || !contentRef.current) return;
     const viewportHeight = event.nativeEvent.layout.height;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      contentRef.current,
-      (_x, y, _w, height) =>
-        scrollRef.current?.scrollTo({
-          y: Math.max(0, y + height / 2 - viewportHeight / 2),
-          animated: false,
-        }),
-    );
+    const input = TextInput.State.currentlyFocusedInput();
+    input?.measureLayout(contentRef.current, (_x, y, _width, height) => {
+      const offset = Math.max(0, y + height / 2 - viewportHeight / 2);
+      scrollRef.current?.scrollTo({ y: offset, animated: false });
+    });
   }
 
   return (
     <View style={styles.viewport} onLayout={revealFocusedInput}>
       <BottomSheetScrollView
         ref={scrollRef}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // A number pad has no key that dismisses it. "on-drag" would also dismiss on our own scrolling.
+        onScrollBeginDrag={Keyboard.dismiss}
       >
         <View
           ref={contentRef}
           style={styles.content}
           onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
         >
-          {children}
+          <FieldErrorRegistryContext value={errorRegistry}>{children}</FieldErrorRegistryContext>
         </View>
       </BottomSheetScrollView>
     </View>

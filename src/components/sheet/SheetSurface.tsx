@@ -5,14 +5,14 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../theme/measures';
 import { createThemedStyles } from '../../theme/useTheme';
 import { useSheetEntry } from './sheetContexts';
 
 type Props = PropsWithChildren<{
-  /** The height that the content needs. The sheet never grows past the top inset. */
-  contentHeight: number;
+  /** The height that the content needs, or `null` for all. The sheet stops at the top inset. */
+  contentHeight: number | null;
   canSwipeToClose: boolean;
   isContentDraggable: boolean;
   onBackdropPress(): void;
@@ -57,8 +57,10 @@ export function SheetSurface(props: Props): ReactElement {
   const { isClosing, remove } = useSheetEntry();
   const sheetRef = useRef<BottomSheet>(null);
   const topInset = useSafeAreaInsets().top + spacing.sm;
-  const height = Math.min(contentHeight + HANDLE_HEIGHT, useSafeAreaFrame().height - topInset);
-  const snapPoints = useMemo(() => [height], [height]);
+  const snapPoints = useMemo(
+    () => [contentHeight === null ? '100%' : contentHeight + HANDLE_HEIGHT],
+    [contentHeight],
+  );
 
   useEffect(() => {
     if (!isClosing) return;
