@@ -1,7 +1,85 @@
 import type { ReactElement } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { version } from '../../../package.json';
+import { AppText } from '../../components/AppText';
+import { NotebookArt } from '../../components/art/NotebookArt';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { LinkButton } from '../../components/LinkButton';
+import { PhotoFrame } from '../../components/PhotoFrame';
 import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SectionHeader } from '../../components/SectionHeader';
+import { StackHeader } from '../../components/StackHeader';
+import { showToast } from '../../components/toast';
+import type { StackScreenProps } from '../../navigationTypes';
+import { spacing } from '../../theme/measures';
+import { LICENCE_GROUPS, type LicenceGroup } from './licences';
 
-export function AboutScreen(): ReactElement {
-  return <Screen header={<TabHeader title="About" />} />;
+function openLink(url: string): void {
+  Linking.openURL(url).catch(() =>
+    showToast('error', 'Couldn’t open your browser', `Visit ${url}`),
+  );
 }
+
+function LicenceCard({ group }: { group: LicenceGroup }): ReactElement {
+  return (
+    <Card>
+      <SectionHeader title={group.title} detail={group.licenceName} />
+      {group.works.map(({ name, copyrightHolder }) => (
+        <View key={name}>
+          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            © {copyrightHolder}
+          </AppText>
+        </View>
+      ))}
+      <Divider />
+      <AppText variant="caption" color="textSecondary">
+        {group.notice}
+      </AppText>
+      {group.links.map(({ label, url }) => (
+        <View key={url} style={styles.link}>
+          <LinkButton label={label} onPress={() => openLink(url)} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactElement {
+  return (
+    <Screen header={<StackHeader title="About" onBack={navigation.goBack} />}>
+      <ScreenScrollView>
+        <PhotoFrame
+          aspectRatio={1.5}
+          tilt="left"
+          style={styles.photo}
+          caption={
+            <>
+              <AppText variant="scriptLarge" align="center">
+                Inningbook
+              </AppText>
+              <AppText variant="caption" color="textSecondary" align="center">
+                Version {version}
+              </AppText>
+            </>
+          }
+        >
+          <NotebookArt size={104} />
+        </PhotoFrame>
+        <AppText color="textSecondary" align="center">
+          No account, and your records stay on your phone. Made with the work below.
+        </AppText>
+        {LICENCE_GROUPS.map(group => (
+          <LicenceCard key={group.title} group={group} />
+        ))}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { alignSelf: 'center', width: 200, marginTop: spacing.sm },
+  link: { alignSelf: 'flex-start', paddingVertical: spacing.xs },
+});

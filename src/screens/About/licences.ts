@@ -1,0 +1,91 @@
+export type LicensedWork = { name: string; copyrightHolder: string };
+
+export type LicenceGroup = {
+  title: string;
+  licenceName: string;
+  works: LicensedWork[];
+  notice: string;
+  links: { label: string; url: string }[];
+};
+
+/** Every runtime dependency in package.json, and the native code that those bundle. */
+export const MIT_LIBRARIES: LicensedWork[] = [
+  { name: '@gorhom/bottom-sheet', copyrightHolder: 'Mo Gorhom' },
+  { name: '@op-engineering/op-sqlite', copyrightHolder: 'Oscar Franco' },
+  { name: '@react-native-async-storage/async-storage', copyrightHolder: 'Facebook, Inc.' },
+  { name: '@react-native-camera-roll/camera-roll', copyrightHolder: 'Facebook, Inc.' },
+  { name: '@react-native-documents/picker', copyrightHolder: 'Vojtech Novak' },
+  { name: '@react-navigation/bottom-tabs', copyrightHolder: 'React Navigation Contributors' },
+  { name: '@react-navigation/native', copyrightHolder: 'React Navigation Contributors' },
+  { name: '@react-navigation/native-stack', copyrightHolder: 'React Navigation Contributors' },
+  { name: 'Hermes', copyrightHolder: 'Meta Platforms, Inc. and affiliates' },
+  { name: 'llama.cpp', copyrightHolder: 'The ggml authors' },
+  { name: 'llama.rn', copyrightHolder: 'Jhen-Jie Hong' },
+  { name: 'react', copyrightHolder: 'Meta Platforms, Inc. and affiliates' },
+  { name: 'react-native', copyrightHolder: 'Meta Platforms, Inc. and affiliates' },
+  { name: 'react-native-fs', copyrightHolder: 'Johannes Lumpe' },
+  { name: 'react-native-gesture-handler', copyrightHolder: 'Software Mansion' },
+  { name: 'react-native-image-picker', copyrightHolder: 'Facebook, Inc.' },
+  { name: 'react-native-permissions', copyrightHolder: 'Mathieu Acthernoene' },
+  { name: 'react-native-reanimated', copyrightHolder: 'Software Mansion' },
+  { name: 'react-native-safe-area-context', copyrightHolder: 'Th3rd Wave' },
+  { name: 'react-native-screens', copyrightHolder: 'Software Mansion' },
+  {
+    name: 'react-native-share',
+    copyrightHolder: 'Esteban Fuentealba, Mateus Andrade, Mike Hardy, João Marins',
+  },
+  { name: 'react-native-svg', copyrightHolder: 'Horcrux' },
+  { name: 'react-native-toast-message', copyrightHolder: 'Calin Tamas' },
+  { name: 'react-native-video', copyrightHolder: 'Project contributors' },
+  { name: 'react-native-worklets', copyrightHolder: 'Software Mansion' },
+  { name: 'zustand', copyrightHolder: 'Paul Henschel' },
+];
+
+const MIT_TEXT = [
+  'Permission is hereby granted, free of charge, to any person obtaining a copy of this software and associated documentation files (the "Software"), to deal in the Software without restriction, including without limitation the rights to use, copy, modify, merge, publish, distribute, sublicense, and/or sell copies of the Software, and to permit persons to whom the Software is furnished to do so, subject to the following conditions:',
+  'The above copyright notice and this permission notice shall be included in all copies or substantial portions of the Software.',
+  'THE SOFTWARE IS PROVIDED "AS IS", WITHOUT WARRANTY OF ANY KIND, EXPRESS OR IMPLIED, INCLUDING BUT NOT LIMITED TO THE WARRANTIES OF MERCHANTABILITY, FITNESS FOR A PARTICULAR PURPOSE AND NONINFRINGEMENT. IN NO EVENT SHALL THE AUTHORS OR COPYRIGHT HOLDERS BE LIABLE FOR ANY CLAIM, DAMAGES OR OTHER LIABILITY, WHETHER IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM, OUT OF OR IN CONNECTION WITH THE SOFTWARE OR THE USE OR OTHER DEALINGS IN THE SOFTWARE.',
+].join('\n\n');
+
+export const LICENCE_GROUPS: LicenceGroup[] = [
+  {
+    title: 'Coach',
+    licenceName: 'Gemma Terms of Use',
+    works: [{ name: 'Gemma 2', copyrightHolder: 'Google' }],
+    notice:
+      'Gemma is provided under and subject to the Gemma Terms of Use found at ai.google.dev/gemma/terms. Its Prohibited Use Policy applies to your use of the coach.',
+    links: [
+      { label: 'Gemma Terms of Use', url: 'https://ai.google.dev/gemma/terms' },
+      { label: 'Prohibited Use Policy', url: 'https://ai.google.dev/gemma/prohibited_use_policy' },
+    ],
+  },
+  {
+    title: 'Form analysis',
+    licenceName: 'Apache License 2.0',
+    works: [
+      { name: 'MediaPipe Tasks Vision', copyrightHolder: 'The MediaPipe Authors' },
+      { name: 'MediaPipe Pose Landmarker model', copyrightHolder: 'Google' },
+    ],
+    notice: 'Licensed under the Apache License, Version 2.0.',
+    links: [
+      { label: 'Read the Apache licence', url: 'https://www.apache.org/licenses/LICENSE-2.0' },
+    ],
+  },
+  {
+    title: 'Fonts',
+    licenceName: 'SIL Open Font License 1.1',
+    works: [
+      { name: 'Caveat', copyrightHolder: 'The Caveat Project Authors' },
+      { name: 'Rubik', copyrightHolder: 'The Rubik Project Authors' },
+    ],
+    notice: 'This Font Software is licensed under the SIL Open Font License, Version 1.1.',
+    links: [{ label: 'Read the font licence', url: 'https://openfontlicense.org' }],
+  },
+  {
+    title: 'Libraries',
+    licenceName: 'MIT License',
+    works: MIT_LIBRARIES,
+    notice: MIT_TEXT,
+    links: [],
+  },
+];
