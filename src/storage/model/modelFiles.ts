@@ -1,0 +1,35 @@
+import type { ModelSource } from '../../platform/CoachDependencies';
+import type { FileSystem } from '../../platform/FileSystem';
+
+type ModelPaths = {
+  directory: string;
+  /** Exists only after its size and digest have been verified. */
+  modelPath: string;
+  partialPath: string;
+  /** Holds the body of the range in transit. */
+  chunkDirectory: string;
+};
+
+/** The names include the digest, so that the bytes of another model are never resumed or loaded. */
+export function getModelPaths(fileSystem: FileSystem, { sha256 }: ModelSource): ModelPaths {
+  const directory = `${fileSystem.documentDirectory}/model`;
+  return {
+    directory,
+    modelPath: `${directory}/${sha256}.gguf`,
+    partialPath: `${directory}/${sha256}.partial`,
+    chunkDirectory: `${directory}/chunks`,
+  };
+}
+
+/** Returns 0 for a file that does not exist. */
+export async function getSizeOrZero(fileSystem: FileSystem, path: string): Promise<number> {
+  return (await fileSystem.exists(path)) ? fileSystem.getSize(path) : 0;
+}
+
+export async function isModelInstalled(
+  fileSystem: FileSystem,
+  source: ModelSource,
+): Promise<boolean> {
+  const { modelPath } = getModelPaths(fileSystem, source);
+  return (await getSizeOrZero(fileSystem, modelPath)) === source.sizeBytes;
+}
