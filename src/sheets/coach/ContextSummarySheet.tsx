@@ -1,0 +1,41 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { parseSummary } from '../../coach/summaryText';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Sheet } from '../../components/sheet/Sheet';
+import { spacing } from '../../theme/measures';
+
+export function ContextSummarySheet({ summary }: { summary: string }): ReactElement {
+  return (
+    <Sheet title="What the coach saw">
+      <AppText variant="caption" color="textSecondary">
+        The app worked this out from your notebook and gave it to the coach with your question. It
+        never left this phone.
+      </AppText>
+      <Card style={styles.card}>
+        {parseSummary(summary).map(({ title, lines }, sectionIndex) => (
+          <Fragment key={sectionIndex}>
+            {sectionIndex > 0 && <Divider />}
+            <View style={styles.section}>
+              {title !== '' && (
+                <AppText variant="captionStrong" color="primary" role="heading">
+                  {title}
+                </AppText>
+              )}
+              {lines.map((line, lineIndex) => (
+                <AppText key={lineIndex}>{line}</AppText>
+              ))}
+            </View>
+          </Fragment>
+        ))}
+      </Card>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  section: { gap: spacing.xs },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { DownloadStatus } from '../../coach/downloadStatus';
+import { describeDownloadFailure, formatByteSize, formatTimeLeft } from '../../coach/downloadText';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useAppStore } from '../../store/useAppStore';
+import { radii, spacing } from '../../theme/measures';
+import { createThemedStyles } from '../../theme/useTheme';
+
+function describePhase(status: DownloadStatus): { title: string; detail: string } {
+  switch (status.phase) {
+    case 'transferring':
+      return {
+        title: 'Downloading',
+        detail:
+          status.remainingMs === null ? 'Working out the time' : formatTimeLeft(status.remainingMs),
+      };
+    case 'offline':
+      return { title: 'No connection', detail: 'Resumes by itself' };
+    case 'verifying':
+      return { title: 'Checking the file', detail: 'Nearly there' };
+    default:
+      return { title: 'Paused', detail: 'Your progress is kept' };
+  }
+}
+
+/** The only component that renders again on each progress write. */
+export function DownloadProgress(): ReactElement {
+  const styles = useStyles();
+  const status = useAppStore(state => state.downloadStatus);
+  const hasFailed = useAppStore(state => state.settings.modelState === 'error');
+  const bytesDone = useAppStore(state => state.settings.modelBytesDone);
+  const sizeBytes = useAppStore(state => state.modelSizeBytes);
+  const percent = Math.min(100, Math.floor((100 * bytesDone) / sizeBytes));
+  const { title, detail } = describePhase(status);
+
+  return (
+    <Card hasTape>
+      <SectionHeader title={hasFailed ? 'Download stopped' : title}>
+        <AppText variant="stat" color={hasFailed ? 'textSecondary' : 'primary'}>
+          {percent}%
+        </AppText>
+      </SectionHeader>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Coach download"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}
+      >
+        <View style={[styles.fill, { width: `${percent}%` }]} />
+      </View>
+      <View style={styles.details}>
+        <AppText variant="caption" color="textSecondary">
+          {formatByteSize(bytesDone)} of {formatByteSize(sizeBytes)}
+        </AppText>
+        {!hasFailed && (
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {hasFailed && (
+        <Notice
+          tone="error"
+          message={describeDownloadFailure(status.phase === 'failed' ? status.failure : null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: {
+    height: 10,
+    borderRadius: radii.round,
+    overflow: 'hidden',
+    backgroundColor: colors.border,
+  },
+  fill: { height: '100%', borderRadius: radii.round, backgroundColor: colors.primary },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+}));
