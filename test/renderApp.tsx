@@ -36,7 +36,12 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
-export const openTab = (name: string) => pressControl(name, 'tab');
+export async function openTab(name: string) {
+  await pressControl(name, 'tab');
+  // The tab navigator updates its state once more, on a 32 ms timer after the transition.
+  await act(() => new Promise(resolve => setTimeout(resolve, 60)));
+}
+
 export const selectOption = (name: string | RegExp) => pressControl(name, 'radio');
 
 export function enterText(label: string, text: string) {

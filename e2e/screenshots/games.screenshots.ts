@@ -12,7 +12,7 @@ import {
 } from '../preview';
 import { captureState } from './capture';
 
-const LONG_NAME = 'Maximiliana Émilie 佐々木 Núñez Jr';
+const LONG_NAME = 'Maximiliana Émilie 佐々木 Núñez-Ó';
 const LONG_OPPONENT = '北海道ジュニアファイターズ São João Athletics Club';
 
 const getHeading = (page, name) => getControl(page, name, 'heading');

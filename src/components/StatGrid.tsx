@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   cell: {
     minWidth: '25%',
     minHeight: sizes.touchTarget,
-    paddingRight: spacing.xs,
+    paddingRight: 6,
     justifyContent: 'center',
   },
 });

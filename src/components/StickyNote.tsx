@@ -35,7 +35,7 @@ export function StickyNote({ title, value, unit, caption, color, tilt }: Props):
         )}
       </View>
       {caption && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        <AppText variant="caption" color="textSecondary">
           {caption}
         </AppText>
       )}

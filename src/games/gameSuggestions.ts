@@ -15,7 +15,7 @@ export function listOpponents(games: Game[]): string[] {
 export function suggestOpponents(opponents: string[], typedText: string): string[] {
   const query = typedText.trim().toLowerCase();
   return opponents
-    .filter(opponent => opponent.toLowerCase().includes(query))
+    .filter(opponent => opponent !== typedText && opponent.toLowerCase().includes(query))
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 

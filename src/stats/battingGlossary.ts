@@ -65,7 +65,7 @@ export const BATTING_STATS = {
     definition:
       'Your all-round batting in one number. Each way of reaching base is weighted by how much it helps to score runs.',
     formula:
-      '(0.69 × (BB − IBB) + 0.72 × HBP + 0.89 × 1B + 1.27 × 2B + 1.62 × 3B + 2.10 × HR) ÷ (AB + BB − IBB + SF + HBP)',
+      '(0.69 × (BB − IBB) + 0.72 × HBP + 0.89 × 1B + 1.27 × 2B + 1.62 × 3B + 2.10 × HR)\n÷ (AB + BB − IBB + SF + HBP)',
     reading:
       'Read it like OBP: about .320 is ordinary and .400 is excellent. The weights here are fixed. Pro stat sites change theirs every season, so their figure can differ a little.',
     formatValue: ({ batting }) => formatBattingStats(batting).woba,
@@ -73,7 +73,7 @@ export const BATTING_STATS = {
       const { ab, bb, ibb, hbp, sf, d2, d3, hr } = batting;
       return (
         `(0.69 × (${bb} − ${ibb}) + 0.72 × ${hbp} + 0.89 × ${countSingles(batting)} + 1.27 × ${d2} + ` +
-        `1.62 × ${d3} + 2.10 × ${hr}) ÷ (${ab} + ${bb} − ${ibb} + ${sf} + ${hbp})`
+        `1.62 × ${d3} + 2.10 × ${hr})\n÷ (${ab} + ${bb} − ${ibb} + ${sf} + ${hbp})`
       );
     },
   },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 /** PostScript names, which are also the file names in assets/fonts. */
 export const fonts = {
@@ -7,6 +7,8 @@ export const fonts = {
   bold: 'Rubik-Bold',
   script: 'Caveat-SemiBold',
 };
+
+const figureStyle: TextStyle = { fontFamily: fonts.bold, fontVariant: ['tabular-nums'] };
 
 export const textStyles = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
@@ -18,13 +20,8 @@ export const textStyles = StyleSheet.create({
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
-  statLarge: {
-    fontFamily: fonts.bold,
-    fontSize: 28,
-    lineHeight: 32,
-    fontVariant: ['tabular-nums'],
-  },
-  stat: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
+  statLarge: { ...figureStyle, fontSize: 28, lineHeight: 32, letterSpacing: -1 },
+  stat: { ...figureStyle, fontSize: 20, lineHeight: 24, letterSpacing: -0.6 },
   script: { fontFamily: fonts.script, fontSize: 23, lineHeight: 28 },
   scriptLarge: { fontFamily: fonts.script, fontSize: 28, lineHeight: 34 },
 });

@@ -72,7 +72,7 @@ export function MonthGrid({ year, month, selectedDate, today, onSelect }: Props)
 }
 
 const useStyles = createThemedStyles(colors => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -14 },
   weekday: { width: '14.28%', textAlign: 'center', paddingBottom: spacing.xs },
   cell: {
     width: '14.28%',

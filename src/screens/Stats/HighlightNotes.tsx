@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatShortDate } from '../../calendar/dateFormat';
+import { formatDayAndMonth, formatShortDate } from '../../calendar/dateFormat';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StickyNote } from '../../components/StickyNote';
 import { Touchable } from '../../components/Touchable';
+import { getGameTitle } from '../../games/gameSummary';
 import { findHighlights, type Highlight } from '../../stats/highlights';
 import { useCareer } from '../../store/useCareer';
-import { joinDetails } from '../../text/textFormat';
 import { spacing } from '../../theme/measures';
 
 function HighlightNote({
@@ -18,12 +18,13 @@ function HighlightNote({
 }): ReactElement {
   const { kind, title, value, unit, games, year } = highlight;
   const game = games.at(-1);
+  const formatDate = kind === 'best' ? formatShortDate : formatDayAndMonth;
   return (
     <StickyNote
       title={title}
       value={String(kind === 'best' ? value : year)}
       unit={unit}
-      caption={game ? joinDetails([formatShortDate(game.date), game.opponent]) : 'In season totals'}
+      caption={game ? `${formatDate(game.date)}\n${getGameTitle(game)}` : 'In season totals'}
       color={kind === 'best' ? 'highlight' : 'primaryContainer'}
       tilt={index % 3 === 0 ? 'left' : 'right'}
     />

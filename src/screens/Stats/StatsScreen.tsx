@@ -78,7 +78,7 @@ export function StatsScreen({ navigation }: StackScreenProps<'Stats'>): ReactEle
               options={[null, ...categories]}
               value={category}
               getLabel={option => (option ? CATEGORY_LABELS[option] : 'All games')}
-              onChange={setSelectedCategory}
+              onChange={option => setSelectedCategory(option)}
             />
           </View>
         )}

@@ -33,7 +33,7 @@ const STEPPERS: { field: PitchingDraftField; label: string; name: string; max?: 
     label: formatFieldLabel(PITCHING_LABELS[field]),
     name: PITCHING_LABELS[field].name.toLowerCase(),
   })),
-  { field: 'pitchCount', label: 'Pitches (optional)', name: 'pitch count', max: MAX_PITCH_COUNT },
+  { field: 'pitchCount', label: 'Pitch count', name: 'pitch count', max: MAX_PITCH_COUNT },
 ];
 
 export function PitchingSection({ draft, errors, pitchLoad, dispatch }: Props): ReactElement {
