@@ -14,3 +14,8 @@ export function getMediaPath(fileSystem: FileSystem, fileName: string): string {
   if (!isMediaFileName(fileName)) throw new RangeError(`Invalid media fileName: ${fileName}`);
   return `${getMediaDirectory(fileSystem)}/${fileName}`;
 }
+
+/** Names the file beside a thumbnail that holds its skeleton, so that a list loads no pose track. */
+export function getOverlayFileName(thumbnailName: string): string {
+  return `${thumbnailName}.json`;
+}
