@@ -1,9 +1,10 @@
 import type { AppDependencies } from '../../src/dependencies';
-import { chooseFile, downloadFile } from '../browserFileDialogs';
+import { downloadFile } from '../browserFileDialogs';
 import type { BrowserFileSystem } from '../browserFileSystem';
 import { useFaults } from '../faults';
 import { createBrowserPoseEstimator } from '../pose/browserPoseEstimator';
 import { createBrowserVideoDecoder } from '../pose/browserVideoDecoder';
+import { chooseClip } from './clipDialog';
 
 export function createFormStandIns(
   fileSystem: BrowserFileSystem,
@@ -13,9 +14,9 @@ export function createFormStandIns(
     videoDecoder: createBrowserVideoDecoder(fileSystem.readBlob, fileSystem.writeBlob),
     videoPicker: {
       async pickVideo() {
-        const file = await chooseFile('video/*');
+        const file = await chooseClip();
         if (!file) return null;
-        const path = `${fileSystem.cacheDirectory}/${file.name}`;
+        const path = `${fileSystem.cacheDirectory}/picked-video.mp4`;
         await fileSystem.writeBlob(path, file);
         return path;
       },

@@ -10,11 +10,13 @@ import { writeThumbnail } from './thumbnailFiles';
 export type PickedClip = { videoName: string; thumbnailName: string; videoInfo: VideoInfo };
 
 export type ClipRefusal =
-  | { outcome: 'permissionDenied' | 'unreadable' | 'storageFull' }
-  | { outcome: 'tooLong'; durationMs: number };
+  { outcome: 'unreadable' | 'storageFull' } | { outcome: 'tooLong'; durationMs: number };
 
 export type PickResult =
-  { outcome: 'picked'; clip: PickedClip } | { outcome: 'cancelled' } | ClipRefusal;
+  | { outcome: 'picked'; clip: PickedClip }
+  | { outcome: 'cancelled' }
+  | { outcome: 'permissionDenied' }
+  | ClipRefusal;
 
 /** Room for the poses, the images and the database journal. The picker has copied the video already. */
 const REQUIRED_FREE_BYTES = 50 * 1024 ** 2;
