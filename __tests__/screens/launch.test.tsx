@@ -26,8 +26,8 @@ test('a database from a newer version asks for an update', async () => {
 
 test('a render error shows the error boundary instead of a blank screen', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const device = await createDevice({ games: [buildGame()] });
-  await device.database.query("UPDATE games SET opponent = '', category = 'unknown', batting = '{"h":{"toString":0}}'");
+  const unrenderableGame = buildGame({ batting: { ab: 4, h: { toString: null } } });
+  const device = await createDevice({ games: [unrenderableGame] });
   await renderApp(device);
 
   expect(screen.getByText(/Something went wrong on this screen/)).toBeOnTheScreen();

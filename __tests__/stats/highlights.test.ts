@@ -65,3 +65,8 @@ test('saving the game that already holds a best does not announce it again', () 
   const career = buildCareer([{ ab: 4, h: 2, hr: 1 }]);
   expect(findNewHighlights(career, career, career.games[0].id)).toEqual([]);
 });
+
+test('a best of one is not announced', () => {
+  const after = buildCareer([ONE_HIT]);
+  expect(findNewHighlights(buildCareer([]), after, after.games[0].id)).toEqual([]);
+});

@@ -4,6 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { StatDefinition } from '../stats/statDefinition';
 import type { StatTotals } from '../stats/totals';
 import { sizes, spacing } from '../theme/measures';
+import type { TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
 import { Divider } from './Divider';
 import { Touchable } from './Touchable';
@@ -16,11 +17,18 @@ type Props = {
 };
 
 const COLUMN_COUNT = 4;
-/** Four large five-character values, such as "1.350", need this screen width. */
-const MIN_WIDTH_FOR_LARGE_VALUES = 390;
+const NARROW_SCREEN_WIDTH = 375;
+
+/** Returns the largest size at which the longest of `values` fits its column. */
+function selectValueVariant(values: string[], screenWidth: number, isLarge = false): TextVariant {
+  const maxLength = Math.max(...values.map(value => value.length));
+  if (screenWidth < NARROW_SCREEN_WIDTH) return maxLength <= 4 ? 'stat' : 'heading';
+  return isLarge && maxLength <= 5 ? 'statMedium' : 'stat';
+}
 
 export function StatGrid({ stats, totals, isLarge, onPressStat }: Props): ReactElement {
-  const isWide = useSafeAreaFrame().width >= MIN_WIDTH_FOR_LARGE_VALUES;
+  const values = stats.map(stat => stat.formatValue(totals));
+  const valueVariant = selectValueVariant(values, useSafeAreaFrame().width, isLarge);
   const rows = Array.from({ length: Math.ceil(stats.length / COLUMN_COUNT) }, (_, index) =>
     stats.slice(index * COLUMN_COUNT, (index + 1) * COLUMN_COUNT),
   );
@@ -34,7 +42,7 @@ export function StatGrid({ stats, totals, isLarge, onPressStat }: Props): ReactE
         onPress={() => onPressStat(stat)}
         style={styles.cell}
       >
-        <AppText variant={isLarge && isWide ? 'statLarge' : 'stat'}>{value}</AppText>
+        <AppText variant={valueVariant}>{value}</AppText>
         <AppText variant="label" color="textSecondary">
           {stat.abbreviation}
         </AppText>
@@ -56,7 +64,7 @@ export function StatGrid({ stats, totals, isLarge, onPressStat }: Props): ReactE
 
 const styles = StyleSheet.create({
   grid: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginRight: -spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, marginRight: -spacing.md },
   cell: {
     minWidth: '25%',
     minHeight: sizes.touchTarget,

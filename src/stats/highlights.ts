@@ -21,6 +21,8 @@ type GameBest = { title: string; getCount(game: Game): number; describe(count: n
 type Milestone = { title: string; field: BattingField; count: number };
 
 const MIN_STREAK_LENGTH = 2;
+/** A first hit or RBI is technically a best, and is not worth announcing as one. */
+const MIN_ANNOUNCED_BEST = 2;
 
 const GAME_BESTS: GameBest[] = [
   {
@@ -121,8 +123,10 @@ export function findHighlights({ games, pastSeasons }: Career): Highlight[] {
 
 /** Returns the highlights that involve the game `gameId` and that were absent or lower before it was saved. */
 export function findNewHighlights(before: Career, after: Career, gameId: string): Highlight[] {
-  const candidates = findHighlights(after).filter(({ games }) =>
-    games.some(game => game.id === gameId),
+  const candidates = findHighlights(after).filter(
+    ({ kind, value, games }) =>
+      (kind === 'milestone' || value >= MIN_ANNOUNCED_BEST) &&
+      games.some(({ id }) => id === gameId),
   );
   if (candidates.length === 0) return [];
   const previousValues = new Map(findHighlights(before).map(({ title, value }) => [title, value]));

@@ -21,6 +21,7 @@ export const textStyles = StyleSheet.create({
   captionStrong: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
   statLarge: { ...figureStyle, fontSize: 28, lineHeight: 32, letterSpacing: -1 },
+  statMedium: { ...figureStyle, fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },
   stat: { ...figureStyle, fontSize: 20, lineHeight: 24, letterSpacing: -0.6 },
   script: { fontFamily: fonts.script, fontSize: 23, lineHeight: 28 },
   scriptLarge: { fontFamily: fonts.script, fontSize: 28, lineHeight: 34 },

@@ -35,19 +35,21 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 
+/** Only dims. The library's own press handling would close a sheet without asking about its edits. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      enableTouchThrough
-      pressBehavior="none"
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      accessibilityHint={null}
-    />
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior="none"
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      />
+    </View>
   );
 }
 
@@ -107,6 +109,7 @@ export function SheetSurface(props: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  backdrop: { pointerEvents: 'none' },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handleBar: {
     width: 40,

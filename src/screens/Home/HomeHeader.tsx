@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
-    marginTop: -spacing.xs,
+    marginTop: -2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
