@@ -1,7 +1,12 @@
 import { useImperativeHandle } from 'react';
 
 /** The real sheet never finishes its animations in Jest. This one shows its children and closes at once. */
-export function BottomSheetMock({ ref, children, onClose }) {
+export function BottomSheetMock({ ref, children, onClose, backdropComponent: Backdrop }) {
   useImperativeHandle(ref, () => ({ forceClose: onClose }));
-  return children;
+  return (
+    <>
+      <Backdrop />
+      {children}
+    </>
+  );
 }

@@ -7,6 +7,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
   __esModule: true,
   default: require('./bottomSheetMock').BottomSheetMock,
+  BottomSheetBackdrop: ({ children }) => children,
   BottomSheetScrollView: require('react-native').ScrollView,
   BottomSheetTextInput: require('react-native').TextInput,
 }));

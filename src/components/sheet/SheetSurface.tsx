@@ -3,7 +3,15 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../theme/measures';
@@ -35,21 +43,29 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 
-/** Only dims. The library's own press handling would close a sheet without asking about its edits. */
+/** The library creates the backdrop itself, so its press handler arrives through a context. */
+const BackdropPressContext = createContext<(() => void) | null>(null);
+
+/** The library's own press handling would close a sheet without asking about its edits. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const styles = useStyles();
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        pressBehavior="none"
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <Pressable
+        testID="sheet-backdrop"
         accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
+        tabIndex={-1}
+        onPress={useContext(BackdropPressContext)}
+        style={StyleSheet.absoluteFill}
       />
-    </View>
+    </BottomSheetBackdrop>
   );
 }
 
@@ -73,14 +89,7 @@ export function SheetSurface(props: Props): ReactElement {
   }, [isClosing, remove]);
 
   return (
-    <>
-      <Pressable
-        testID="sheet-backdrop"
-        accessible={false}
-        tabIndex={-1}
-        onPress={onBackdropPress}
-        style={StyleSheet.absoluteFill}
-      />
+    <BackdropPressContext value={onBackdropPress}>
       <BottomSheet
         ref={sheetRef}
         snapPoints={snapPoints}
@@ -104,12 +113,11 @@ export function SheetSurface(props: Props): ReactElement {
       >
         {children}
       </BottomSheet>
-    </>
+    </BackdropPressContext>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  backdrop: { pointerEvents: 'none' },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handleBar: {
     width: 40,
