@@ -64,6 +64,16 @@ export function getWeeklyTotals(
   });
 }
 
+/** Returns the mean minutes of `weeks`, leaving out those before the player's first session. */
+export function getWeeklyAverage(weeks: WeeklyTotal[], sessions: PracticeSession[]): number {
+  const countedWeeks = weeks.filter(({ weekStart }) => {
+    const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
+    return sessions.some(({ date }) => date < nextWeekStart);
+  });
+  const minutes = countedWeeks.reduce((sum, week) => sum + week.totalMinutes, 0);
+  return minutes / Math.max(1, countedWeeks.length);
+}
+
 export function getCurrentWeekMinutes(sessions: PracticeSession[], today: CalendarDate): number {
   return getTotalMinutes(filterByWeek(sessions, getWeekStart(today)));
 }

@@ -108,6 +108,6 @@ const useStyles = createThemedStyles(colors => ({
   plot: { height: PLOT_HEIGHT, justifyContent: 'flex-end', gap: 2 },
   label: { marginHorizontal: -LABEL_OVERHANG, alignItems: 'center', pointerEvents: 'none' },
   // Masks the reference line where it would cross the digits.
-  value: { backgroundColor: colors.surface },
+  value: { paddingHorizontal: 1, backgroundColor: colors.surface },
   selectedLabel: { borderBottomWidth: 2, borderBottomColor: colors.primary, marginBottom: -2 },
 }));

@@ -69,7 +69,8 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactEle
           <NotebookArt size={104} />
         </PhotoFrame>
         <AppText color="textSecondary" align="center">
-          No account, and your records stay on your phone. Made with the work below.
+          No account needed, and your records stay on your phone. Inningbook is built on the work
+          below.
         </AppText>
         {LICENCE_GROUPS.map(group => (
           <LicenceCard key={group.title} group={group} />

@@ -38,7 +38,7 @@ export function PracticeScreen(): ReactElement {
             caption="Every rep counts"
             message="Log what you worked on, and watch your weeks and your streak grow."
           >
-            <Button icon="stopwatch" label="Log your first practice" onPress={openNewSession} />
+            <Button label="Log your first practice" onPress={openNewSession} />
           </EmptyState>
         </ScreenScrollView>
       ) : (

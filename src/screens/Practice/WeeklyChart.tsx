@@ -14,7 +14,7 @@ import { Divider } from '../../components/Divider';
 import { SectionHeader } from '../../components/SectionHeader';
 import { DRILL_LABELS } from '../../practice/drillLabels';
 import { formatMinutes } from '../../practice/practiceFormat';
-import { getWeeklyTotals, type WeeklyTotal } from '../../practice/practiceStats';
+import { getWeeklyAverage, getWeeklyTotals, type WeeklyTotal } from '../../practice/practiceStats';
 import { useAppStore } from '../../store/useAppStore';
 import { formatCount } from '../../text/textFormat';
 import { radii, spacing } from '../../theme/measures';
@@ -67,7 +67,7 @@ export function WeeklyChart(): ReactElement {
   const weeks = useMemo(() => getWeeklyTotals(sessions, today, WEEK_COUNT), [sessions, today]);
   const [selectedIndex, setSelectedIndex] = useState(CURRENT_WEEK_INDEX);
   const selectedWeek = weeks[selectedIndex];
-  const averageMinutes = weeks.reduce((sum, week) => sum + week.totalMinutes, 0) / WEEK_COUNT;
+  const averageMinutes = getWeeklyAverage(weeks, sessions);
   return (
     <Card hasTape>
       <SectionHeader

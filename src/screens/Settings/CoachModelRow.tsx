@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatByteSize } from '../../coach/downloadText';
 import { IconButton } from '../../components/IconButton';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
@@ -8,7 +9,7 @@ import { useAppStore } from '../../store/useAppStore';
 import { SettingsRow } from './SettingsRow';
 
 function describeModel(modelState: ModelState, bytesDone: number, isPaused: boolean): string {
-  const size = `${(bytesDone / 1024 ** 3).toFixed(1)} GB`;
+  const size = formatByteSize(bytesDone);
   switch (modelState) {
     case 'absent':
       return 'Not downloaded. Get it in the Coach tab.';

@@ -20,7 +20,10 @@ import { PlayerRows } from './PlayerRows';
 import { SettingsRow } from './SettingsRow';
 import { SettingsSection } from './SettingsSection';
 
-const UNIT_LABELS: Record<UnitSystem, string> = { metric: 'cm, km/h', imperial: 'ft, in, mph' };
+const UNIT_LABELS: Record<UnitSystem, string> = {
+  metric: 'Metric · cm, km/h',
+  imperial: 'Imperial · ft, mph',
+};
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
   const openSheet = useOpenSheet();
@@ -57,7 +60,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
           <SettingsRow
             icon="chart"
             title="Usage analytics"
-            caption="Names of the features you use. Never your records."
+            caption="Shares which features you use, never your records"
           >
             <Toggle
               label="Usage analytics"

@@ -24,8 +24,8 @@ export function ImportRefusedSheet({ problem, onRetry }: Props): ReactElement {
     >
       <Notice
         tone="error"
-        title={recordLabel}
-        message={fieldLabel ? `${fieldLabel}: ${message}` : message}
+        title={recordLabel && `${recordLabel} · ${fieldLabel}`}
+        message={message}
       />
       <AppText color="textSecondary">
         Nothing on this phone was changed.

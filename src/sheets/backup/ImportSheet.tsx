@@ -56,7 +56,7 @@ export function ImportSheet({ preview }: { preview: ImportPreview }): ReactEleme
             <Button
               variant="text"
               icon="share"
-              label="Export my current data first"
+              label="Export my data first"
               disabled={isRunning}
               isBusy={isExporting}
               onPress={startExport}

@@ -78,6 +78,7 @@ export function ItemEditor({ label, item, errors, onChange, onRemove }: Props): 
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  // The card extends into the gutter, so that its steppers have room for three digits at 320 wide.
+  card: { padding: spacing.md, marginHorizontal: -spacing.md },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

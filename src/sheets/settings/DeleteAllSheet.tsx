@@ -51,7 +51,7 @@ export function DeleteAllSheet(): ReactElement {
       <Button
         variant="text"
         icon="share"
-        label="Export my current data first"
+        label="Export my data first"
         disabled={isRunning}
         isBusy={isExporting}
         onPress={startExport}

@@ -1,4 +1,4 @@
-import { isCalendarDate } from '../../calendar/calendarDate';
+import { isCalendarDate, MIN_YEAR, type CalendarDate } from '../../calendar/calendarDate';
 import type { FieldErrors } from '../../text/fieldErrors';
 import { formatInteger } from '../../text/textFormat';
 import { BackupError } from './backupFormat';
@@ -97,9 +97,18 @@ export class FieldReader {
     return choice ?? this.refuseValue(key, `one of: ${choices.join(', ')}`);
   }
 
+  readDate(key: string): CalendarDate {
+    const text = this.readText(key);
+    if (isCalendarDate(text)) return text;
+    this.refuseValue(key, `a real date in ${MIN_YEAR} or later, written like 2026-09-27`);
+  }
+
   /** Returns the instant in UTC with milliseconds, since instants are compared as text. */
   readInstant(key: string): string {
-    const text = this.readText(key);
+    // Date.parse is specified only for a "T" separator and an offset with a colon.
+    const text = this.readText(key)
+      .replace(' ', 'T')
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
     const timeMs = INSTANT_PATTERN.test(text) ? Date.parse(text) : NaN;
     const instant = Number.isNaN(timeMs) ? '' : new Date(timeMs).toISOString();
     if (isCalendarDate(text.slice(0, 10)) && isCalendarDate(instant.slice(0, 10))) return instant;

@@ -1,4 +1,11 @@
-/** The user's word for each key of an export file. */
+import { BATTING_LABELS, PITCHING_LABELS, type FieldLabel } from '../../games/fieldLabels';
+
+const LINE_LABELS: Record<string, Record<string, FieldLabel>> = {
+  batting: BATTING_LABELS,
+  pitching: PITCHING_LABELS,
+};
+
+/** The user's word for each other key of an export file, where it differs from the key. */
 const KEY_LABELS: Record<string, string> = {
   schemaVersion: 'version',
   exportedAt: 'export date',
@@ -19,25 +26,7 @@ const KEY_LABELS: Record<string, string> = {
   oppScore: 'opponent’s score',
   lines: 'batting and pitching',
   gameCount: 'games',
-  pa: 'plate appearances',
-  ab: 'at-bats',
-  h: 'hits',
-  d2: 'doubles',
-  d3: 'triples',
-  hr: 'home runs',
-  rbi: 'runs batted in',
-  r: 'runs',
-  sb: 'stolen bases',
-  bb: 'walks',
-  ibb: 'intentional walks',
-  hbp: 'hit by pitch',
-  so: 'strikeouts',
-  sf: 'sacrifice flies',
-  sh: 'sacrifice bunts',
-  er: 'earned runs',
-  hrAllowed: 'home runs allowed',
   pitchCount: 'pitch count',
-  appearances: 'games pitched',
   items: 'drills',
   wristSide: 'wrist',
   slowMotionFactor: 'slow motion',
@@ -62,11 +51,14 @@ const KEY_LABELS: Record<string, string> = {
   contextSummary: 'what the coach saw',
 };
 
-/** "batting.h" gives "Batting › hits", and "items.0.minutes" gives "Drills › no. 1 › minutes". */
+/** "batting.h" gives "Hits", and "items.0.minutes" gives "Drills › no. 1 › minutes". */
 export function describeFieldPath(path: string): string {
-  const label = path
-    .split('.')
-    .map(key => (/^\d+$/.test(key) ? `no. ${Number(key) + 1}` : (KEY_LABELS[key] ?? key)))
-    .join(' › ');
+  const keys = path.split('.');
+  const [lineKey = '', countKey = ''] = keys;
+  const label =
+    LINE_LABELS[lineKey]?.[countKey]?.name ??
+    keys
+      .map(key => (/^\d+$/.test(key) ? `no. ${Number(key) + 1}` : (KEY_LABELS[key] ?? key)))
+      .join(' › ');
   return label.charAt(0).toUpperCase() + label.slice(1);
 }

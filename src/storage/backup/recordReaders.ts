@@ -31,7 +31,7 @@ export function readProfile(fields: FieldReader): ProfileInput {
     throws: fields.readChoice('throws', THROWING_HANDS),
     heightCm: fields.readNumber('heightCm'),
     role: fields.readChoice('role', PLAYER_ROLES),
-    birthDate: fields.hasValue('birthDate') ? fields.readText('birthDate') : null,
+    birthDate: fields.hasValue('birthDate') ? fields.readDate('birthDate') : null,
   };
   fields.assertRules(findProfileErrors(profile));
   return profile;
@@ -59,7 +59,7 @@ function dropUnfilledLine<T>(line: T | null, isFilled: (line: T) => boolean): T 
 
 export function readGame(fields: FieldReader): GameInput {
   const game = {
-    date: fields.readText('date'),
+    date: fields.readDate('date'),
     opponent: fields.readText('opponent'),
     category: fields.readChoice('category', GAME_CATEGORIES),
     teamScore: fields.isNull('teamScore') ? null : fields.readNumber('teamScore'),
@@ -96,7 +96,7 @@ export function readPastSeason(fields: FieldReader): PastSeasonInput {
 }
 
 export function readPracticeSession(fields: FieldReader): RecordInput<PracticeSession> {
-  const date = fields.readText('date');
+  const date = fields.readDate('date');
   const items = fields.readObjects('items').map(item => ({
     type: item.readChoice('type', DRILL_TYPES),
     minutes: item.readNumber('minutes'),
