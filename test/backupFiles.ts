@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { parseBackup } from '../src/storage/backup/parseBackup';
-import { getMediaDirectory } from '../src/storage/mediaDirectory';
 import { loadPreferences } from '../src/storage/preferenceStorage';
 import { buildAnalysis, buildProfile, PROFILE_ID } from './builders';
 
@@ -69,12 +68,6 @@ export async function importText(device, store, text: string) {
 export async function exportText(device, store) {
   await store.getState().exportData();
   return device.shareSheet.sharedFiles.at(-1).bytes.toString();
-}
-
-export function writeMediaFiles(device, fileNames: string[]) {
-  const directory = getMediaDirectory(device.fileSystem);
-  fs.mkdirSync(directory, { recursive: true });
-  for (const name of fileNames) fs.writeFileSync(join(directory, name), name);
 }
 
 /** Lists the names of all files at any depth under `directory`. */

@@ -1,9 +1,10 @@
-import { buildTrack, buildTrackedAnalysis, writeMediaFiles } from './backupFiles';
+import { buildTrack, buildTrackedAnalysis } from './backupFiles';
 import { buildGame, buildMessage, buildPastSeason, buildProfile, buildSession } from './builders';
+import { writeMediaFile } from './formBuilders';
 import { createDevice } from './testDevice';
 
 export const RILEY = buildProfile({ id: 'riley', name: 'Riley' });
-export const SAM = buildProfile({ id: 'sam', name: 'Sam', createdAt: '2026-02-01T00:00:00.000Z' });
+const SAM = buildProfile({ id: 'sam', name: 'Sam', createdAt: '2026-02-01T00:00:00.000Z' });
 
 const buildForEach = build => [RILEY, SAM].map(({ id }) => build(id));
 
@@ -28,7 +29,7 @@ export async function createTwoPlayerDevice(options = {}) {
   const tracks = new Map(RECORDS.formAnalyses.map(({ id }) => [id, buildTrack()]));
   const device = await createDevice({ profiles: [RILEY, SAM], tracks, ...RECORDS, ...options });
   for (const { videoUri, thumbnailUri, sequenceUri } of RECORDS.formAnalyses) {
-    writeMediaFiles(device, [videoUri, thumbnailUri, sequenceUri]);
+    for (const name of [videoUri, thumbnailUri, sequenceUri]) writeMediaFile(device, name);
   }
   return device;
 }

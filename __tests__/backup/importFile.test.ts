@@ -8,9 +8,9 @@ import {
   listFileNamesUnder,
   offerDocument,
   readStoredState,
-  writeMediaFiles,
 } from '../../test/backupFiles';
 import { buildBatting, buildGame } from '../../test/builders';
+import { listMediaFiles, writeMediaFile } from '../../test/formBuilders';
 import { createEmptyDevice, launchStore } from '../../test/testDevice';
 import { createTwoPlayerDevice } from '../../test/twoPlayerDevice';
 
@@ -21,8 +21,6 @@ beforeEach(async () => {
   device = await createTwoPlayerDevice();
   store = await launchStore(device);
 });
-
-const listMediaFiles = () => listFileNamesUnder(device.fileSystem.documentDirectory);
 
 test.each([
   [
@@ -106,14 +104,14 @@ test('a file that two analyses name stays with the one that owns it on this phon
 });
 
 test('only the media files that the backup refers to remain', async () => {
-  writeMediaFiles(device, ['named.mp4']);
+  writeMediaFile(device, 'named.mp4');
   await importText(
     device,
     store,
     buildBackupText({ formAnalyses: [buildExportedAnalysis({ videoUri: 'named.mp4' })] }),
   );
 
-  expect(listMediaFiles()).toEqual(['named.mp4']);
+  expect(listMediaFiles(device)).toEqual(['named.mp4']);
 });
 
 test('a failed reload after the commit shows the launch failure, not the old records', async () => {

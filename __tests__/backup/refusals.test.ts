@@ -96,6 +96,7 @@ test.each([
   ['Measurements › peak frame', { metrics: { ...metrics, peakFrame: 3 } }],
   ['Trim › end', { range: { startMs: 50, endMs: 10 } }],
   ['Crop › width', { crop: { x: 0, y: 0, width: 0, height: 1 } }],
+  ['Crop › height', { crop: { x: 0, y: 0.5, width: 1, height: 0.6 } }],
   ['Skeleton frames', { poses: [...poses].reverse() }],
   ['Frame times', { frameTimestampsMs: [0, 80, 40] }],
   ['Skeleton frames › no. 1 › joints', replaceLandmarks(poses[0].landmarks.slice(1))],

@@ -6,6 +6,7 @@ import {
   enterText,
   getControl,
   loadSampleCareer,
+  openTab,
   pressControl,
   waitForSheetsToClose,
 } from '../preview';
@@ -32,6 +33,19 @@ test('settings', async ({ page }) => {
   await captureState(page, 'delete-player');
 });
 
+test('coach model', async ({ page }) => {
+  await completeOnboarding(page);
+  await openTab(page, 'Coach');
+  await pressControl(page, 'Set up the coach');
+  await pressControl(page, /^Download /);
+  await getControl(page, 'Ask your coach', 'textbox').waitFor({ timeout: 120_000 });
+  await page.reload();
+  await pressControl(page, 'Settings');
+  await captureState(page, 'settings-model-ready', getControl(page, 'Delete coach model'));
+  await pressControl(page, 'Delete coach model');
+  await captureState(page, 'delete-model');
+});
+
 test('backup', async ({ page }) => {
   await loadSampleCareer(page);
   await pressControl(page, 'Settings');
@@ -45,7 +59,11 @@ test('backup', async ({ page }) => {
   await pickFile(page, 'Import data', { ...file, text: JSON.stringify(invalidBackup) });
   await getControl(page, 'Choose another file').waitFor();
   await captureState(page, 'import-refused');
-  await pickFile(page, 'Choose another file', file);
+  const backupWithoutClips = { ...JSON.parse(file.text), formAnalyses: [] };
+  await pickFile(page, 'Choose another file', {
+    ...file,
+    text: JSON.stringify(backupWithoutClips),
+  });
   await getControl(page, 'Replace my data').waitFor();
   await captureState(page, 'import-preview');
   await pressControl(page, 'Close');

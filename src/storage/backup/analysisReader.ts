@@ -1,3 +1,4 @@
+import { getWristSide } from '../../analysis/clipRules';
 import {
   ANALYSIS_KINDS,
   ANALYSIS_STATUSES,
@@ -15,11 +16,14 @@ import type { CropRectangle } from '../../platform/VideoDecoder';
 import { MAX_HEIGHT_CM, MIN_HEIGHT_CM } from '../../profiles/profileRules';
 import type { Profile, RecordInput } from '../../profiles/types';
 import { isMediaFileName } from '../mediaDirectory';
-import type { FieldReader } from './FieldReader';
+import { isNumberInRange, type FieldReader } from './FieldReader';
 import { MAX_FRAME_COUNT, MAX_TIME_MS } from './trackReader';
 
 const MAX_PIXEL_SIZE = 100_000;
 const MAX_FRAME_RATE = 100_000;
+const MIN_CROP_LENGTH = 0.01;
+/** Absorbs the rounding error of a crop that ends at the frame's edge. */
+const CROP_TOLERANCE = 1e-6;
 const MAX_ANGLE_DEG = 180;
 /** Far above a real swing, since a wrong slow-motion factor or a tracking error can be stored. */
 const MAX_SPEED_KMH = 1_000_000;
@@ -32,26 +36,24 @@ function readRange(fields: FieldReader): TimeRange {
 }
 
 function readCrop(fields: FieldReader): CropRectangle {
-  function readSide(key: string): number {
-    return fields.readNumberInRange(key, 0, 1) || fields.refuseField(key, 'It can’t be 0.');
+  function readLength(key: string, start: number): number {
+    const length = fields.readNumber(key);
+    if (isNumberInRange(length, MIN_CROP_LENGTH, 1 - start + CROP_TOLERANCE)) return length;
+    fields.refuseField(key, 'The box must have a size and fit inside the picture.');
   }
-  return {
-    x: fields.readNumberInRange('x', 0, 1),
-    y: fields.readNumberInRange('y', 0, 1),
-    width: readSide('width'),
-    height: readSide('height'),
-  };
+  const x = fields.readNumberInRange('x', 0, 1);
+  const y = fields.readNumberInRange('y', 0, 1);
+  return { x, y, width: readLength('width', x), height: readLength('height', y) };
 }
 
 function readOptions(fields: FieldReader, profile: Profile): AnalysisOptions {
   const kind = fields.readChoice('kind', ANALYSIS_KINDS);
-  const isLeftWrist = kind === 'swing' ? profile.bats !== 'L' : profile.throws === 'L';
   return {
     kind,
     heightCm: fields.hasValue('heightCm')
       ? fields.readNumberInRange('heightCm', MIN_HEIGHT_CM, MAX_HEIGHT_CM)
       : profile.heightCm,
-    wristSide: fields.readChoice('wristSide', WRIST_SIDES, isLeftWrist ? 'left' : 'right'),
+    wristSide: fields.readChoice('wristSide', WRIST_SIDES, getWristSide(profile, kind)),
     slowMotionFactor: fields.readChoice('slowMotionFactor', SLOW_MOTION_FACTORS, 1),
     range: fields.hasValue('range') ? readRange(fields.readObject('range')) : null,
     crop: fields.hasValue('crop') ? readCrop(fields.readObject('crop')) : null,
