@@ -4,7 +4,7 @@ import { getModelPaths } from '../../src/storage/model/modelFiles';
 import type { BrowserFileSystem } from '../browserFileSystem';
 import { useFaults } from '../faults';
 import { useCoachFaults } from './coachFaults';
-import { waitForDelay } from './delay';
+import { waitForDelay, waitWhileFaultIsSet } from './delay';
 
 type SimulatedDownload = Pick<
   AppDependencies,
@@ -46,6 +46,7 @@ export function createSimulatedDownload(fileSystem: BrowserFileSystem): Simulate
     rangeDownloader: {
       async downloadRange({ firstByte, lastByte, destinationPath, signal }) {
         await waitForDelay(RANGE_DELAY_MS);
+        await waitWhileFaultIsSet('isDownloadStalled', signal);
         signal.throwIfAborted();
         if (useFaults.getState().isOffline) throw new Error('The network is unreachable.');
         if (useCoachFaults.getState().isServerFailing) return 500;
