@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { AccessibilityInfo, FlatList } from 'react-native';
 import { buildGame, buildMessage, buildProfile } from '../../test/builders';
 import { installModel } from '../../test/coachFakes';
 import { enterText, openTab, pressControl, relaunchApp, renderApp } from '../../test/renderApp';
@@ -71,6 +71,17 @@ test('a token does not render the message list again', async () => {
   expect(screen.UNSAFE_getByType(FlatList).props).toBe(listProps);
 });
 
+test('a finished answer is announced to screen readers', async () => {
+  await openCoach();
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await pressControl(QUICK_PROMPT);
+  await findAnswer();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'The coach has answered.',
+  );
+});
+
 test('the stop button keeps the text so far', async () => {
   await openCoach({ model: { pauseAtToken: 2 } });
   await pressControl(QUICK_PROMPT);
@@ -105,7 +116,7 @@ test('a load failure is explained and can be retried', async () => {
   device.coachModel.isMemoryLow = false;
   await pressControl('Try again');
 
-  expect(await screen.findByText('Ready when you are')).toBeOnTheScreen();
+  expect(await screen.findByText('Ask away')).toBeOnTheScreen();
 });
 
 test('a question interrupted by a restart can be answered afterwards', async () => {
@@ -137,5 +148,5 @@ test('clearing the chat asks first, then empties it', async () => {
   await pressControl('Clear chat');
   await pressControl('Delete messages');
 
-  expect(await screen.findByText('Ready when you are')).toBeOnTheScreen();
+  expect(await screen.findByText('Ask away')).toBeOnTheScreen();
 });

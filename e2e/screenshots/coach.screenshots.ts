@@ -46,7 +46,7 @@ test('coach download', async ({ page }) => {
   await clickPanelControl(page, 'Model server answers 500');
   await clickPanelControl(page, 'Model fails to load');
   await pressControl(page, 'Try again');
-  await getPhoneText(page, 'The coach couldn’t start').waitFor(SLOW_STEP);
+  await getPhoneText(page, /The coach couldn’t start/).waitFor(SLOW_STEP);
   await captureState(page, 'coach-load-failure');
   await clickPanelControl(page, 'Model fails to load');
   await pressControl(page, 'Try again');

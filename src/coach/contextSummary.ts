@@ -13,6 +13,7 @@ import { groupBySeason, sumTotals } from '../stats/totals';
 import { formatCount } from '../text/textFormat';
 import { DRILLS, selectSafeDrill } from './drills';
 import { computeFindings, type Finding } from './findings';
+import { MIN_BATTING_GAME_COUNT } from './gameFindings';
 import { getRecentPractice, RECENT_GAME_COUNT, RECENT_WEEK_COUNT } from './recentRecords';
 import type { SummarySection } from './summaryText';
 import type { CoachContext } from './types';
@@ -56,10 +57,13 @@ const describeArmRest: SectionBuilder = ({ profile, games, today }) => {
 };
 
 /** Without a finding the model still gets a drill, since it chooses poorly by itself. */
-function createDefaultFinding({ profile }: CoachContext, mustRestArm: boolean): Finding {
+function createDefaultFinding({ profile, games }: CoachContext, mustRestArm: boolean): Finding {
   const drill = profile.role === 'pitcher' ? DRILLS.targetPitching : DRILLS.middleTee;
   return {
-    evidence: 'No trend stands out so far.',
+    evidence:
+      games.length < MIN_BATTING_GAME_COUNT
+        ? 'There are too few games to show a trend.'
+        : 'No weak spot stands out.',
     drill: selectSafeDrill(drill, mustRestArm),
   };
 }

@@ -14,7 +14,7 @@ export function formatByteSize(byteCount: number): string {
 
 /** Rounds up in decimal gigabytes, the unit of a phone's storage settings, so that the figure suffices. */
 function formatRequiredSpace(byteCount: number): string {
-  return `${Math.ceil(byteCount / 1e8) / 10} GB`;
+  return `${Math.ceil(byteCount / 1e8) / 10}\u00A0GB`;
 }
 
 export function formatTimeLeft(remainingMs: number): string {

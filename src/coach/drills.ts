@@ -44,6 +44,11 @@ export const DRILLS = {
     type: 'fielding',
     instruction: 'Field 20 rolled balls into a bucket.',
   },
+  baseSprints: {
+    name: 'Base sprints',
+    type: 'running',
+    instruction: 'Warm up, then run to first base 6 times.',
+  },
   shortRoutine: {
     name: 'Short routine',
     type: 'running',

@@ -8,7 +8,7 @@ import { DRILLS } from './drills';
 import type { FindingRule } from './findings';
 import { RECENT_GAME_COUNT } from './recentRecords';
 
-const MIN_BATTING_GAME_COUNT = 5;
+export const MIN_BATTING_GAME_COUNT = 5;
 const MIN_PLATE_APPEARANCES = 20;
 /** Walks and extra-base hits are rare, so their absence needs a larger sample. */
 const MIN_PLATE_APPEARANCES_FOR_RARE_EVENTS = 30;

@@ -5,7 +5,7 @@ import { DRILLS, type Drill } from './drills';
 import type { FindingRule } from './findings';
 import { getRecentPractice, selectSessions } from './recentRecords';
 
-type PracticeArea = { name: string; types: DrillType[]; balancingDrill: Drill };
+type PracticeArea = { name: string; types: DrillType[] };
 
 const MIN_PRACTICE_DAY_COUNT = 4;
 const MIN_PRACTICE_MINUTES = 120;
@@ -13,15 +13,13 @@ const MIN_PRACTICE_MINUTES = 120;
 const PERIOD_DAY_COUNT = 14;
 const DECLINE_SHARE = 0.5;
 const DOMINANT_SHARE = 0.75;
+const NEGLECTED_SHARE = 0.1;
 const LOW_LIVE_BATTING_SHARE = 0.2;
 
-const HITTING_TYPES: DrillType[] = ['swing', 'tee', 'batting'];
-const PRACTICE_AREAS: PracticeArea[] = [
-  { name: 'hitting', types: HITTING_TYPES, balancingDrill: DRILLS.groundBalls },
-  { name: 'throwing', types: ['throwing', 'pitching'], balancingDrill: DRILLS.groundBalls },
-  { name: 'fielding', types: ['fielding'], balancingDrill: DRILLS.middleTee },
-  { name: 'fitness', types: ['running', 'strength'], balancingDrill: DRILLS.groundBalls },
-];
+const HITTING: PracticeArea = { name: 'hitting', types: ['swing', 'tee', 'batting'] };
+const THROWING: PracticeArea = { name: 'throwing', types: ['throwing', 'pitching'] };
+const FIELDING: PracticeArea = { name: 'fielding', types: ['fielding'] };
+const FITNESS: PracticeArea = { name: 'fitness', types: ['running', 'strength'] };
 
 function hasPracticeSample(sessions: PracticeSession[]): boolean {
   const dayCount = new Set(sessions.map(({ date }) => date)).size;
@@ -56,19 +54,19 @@ const findUnbalancedPractice: FindingRule = context => {
   const { sessions } = getRecentPractice(context);
   if (!hasPracticeSample(sessions)) return null;
   const totalMinutes = getTotalMinutes(sessions);
-  const area = PRACTICE_AREAS.find(
+  const area = [HITTING, THROWING, FIELDING, FITNESS].find(
     ({ types }) => sumMinutes(sessions, types) >= totalMinutes * DOMINANT_SHARE,
   );
   if (!area) return null;
   return {
     evidence: `Practice is lopsided: ${sumMinutes(sessions, area.types)} of ${totalMinutes} minutes were ${area.name}.`,
-    drill: area.balancingDrill,
+    drill: area === FIELDING ? DRILLS.middleTee : DRILLS.groundBalls,
   };
 };
 
 const findLittleLiveBatting: FindingRule = context => {
   const { sessions } = getRecentPractice(context);
-  const hittingMinutes = sumMinutes(sessions, HITTING_TYPES);
+  const hittingMinutes = sumMinutes(sessions, HITTING.types);
   const liveMinutes = sumMinutes(sessions, ['batting']);
   if (!hasPracticeSample(sessions) || hittingMinutes < MIN_PRACTICE_MINUTES) return null;
   if (liveMinutes >= hittingMinutes * LOW_LIVE_BATTING_SHARE) return null;
@@ -78,9 +76,24 @@ const findLittleLiveBatting: FindingRule = context => {
   };
 };
 
-/** Most important first. */
+function createNeglectRule(area: PracticeArea, drill: Drill): FindingRule {
+  return context => {
+    const { sessions } = getRecentPractice(context);
+    const totalMinutes = getTotalMinutes(sessions);
+    const areaMinutes = sumMinutes(sessions, area.types);
+    if (!hasPracticeSample(sessions) || areaMinutes >= totalMinutes * NEGLECTED_SHARE) return null;
+    return {
+      evidence: `Little ${area.name} work: ${areaMinutes} of ${totalMinutes} practice minutes.`,
+      drill,
+    };
+  };
+}
+
+/** Most important first. No rule asks for more throwing, since games already load the arm. */
 export const PRACTICE_RULES: FindingRule[] = [
   findPracticeDecline,
   findUnbalancedPractice,
   findLittleLiveBatting,
+  createNeglectRule(FIELDING, DRILLS.groundBalls),
+  createNeglectRule(FITNESS, DRILLS.baseSprints),
 ];

@@ -10,7 +10,7 @@ import { PendingAnswer } from './AnswerCard';
 
 type NoticeContent = ComponentProps<typeof Notice>;
 
-const LOAD_FAILURE: NoticeContent = {
+export const LOAD_FAILURE: NoticeContent = {
   tone: 'error',
   title: 'The coach couldn’t start',
   message: 'Your phone may be short of memory. Close other apps, then try again.',

@@ -46,15 +46,10 @@ export function Composer(): ReactElement {
           The coach is finishing an answer for {otherPlayerName}.
         </AppText>
       )}
-      {!isKeyboardVisible && (
+      {!isKeyboardVisible && !isAnswering && (
         <ChipScroller>
           {QUICK_PROMPTS.map(prompt => (
-            <Chip
-              key={prompt}
-              label={prompt}
-              disabled={isAnswering}
-              onPress={() => run(() => askCoach(prompt))}
-            />
+            <Chip key={prompt} label={prompt} onPress={() => run(() => askCoach(prompt))} />
           ))}
         </ChipScroller>
       )}

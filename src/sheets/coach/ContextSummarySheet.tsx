@@ -7,12 +7,26 @@ import { Divider } from '../../components/Divider';
 import { Sheet } from '../../components/sheet/Sheet';
 import { spacing } from '../../theme/measures';
 
+/** Shows the label of a "label: values" line above its values. */
+function SummaryLine({ line }: { line: string }): ReactElement {
+  const [, label, values = line] = /^(.+?): (.+)$/.exec(line) ?? [];
+  return (
+    <View>
+      {label && (
+        <AppText variant="captionStrong" color="textSecondary">
+          {label}
+        </AppText>
+      )}
+      <AppText>{values}</AppText>
+    </View>
+  );
+}
+
 export function ContextSummarySheet({ summary }: { summary: string }): ReactElement {
   return (
     <Sheet title="What the coach saw">
       <AppText variant="caption" color="textSecondary">
-        The app worked this out from your notebook and gave it to the coach with your question. It
-        never left this phone.
+        The app worked this out from your notebook and gave it to the coach with your question.
       </AppText>
       <Card style={styles.card}>
         {parseSummary(summary).map(({ title, lines }, sectionIndex) => (
@@ -20,12 +34,12 @@ export function ContextSummarySheet({ summary }: { summary: string }): ReactElem
             {sectionIndex > 0 && <Divider />}
             <View style={styles.section}>
               {title !== '' && (
-                <AppText variant="captionStrong" color="primary" role="heading">
+                <AppText variant="bodyStrong" color="primary" role="heading">
                   {title}
                 </AppText>
               )}
               {lines.map((line, lineIndex) => (
-                <AppText key={lineIndex}>{line}</AppText>
+                <SummaryLine key={lineIndex} line={line} />
               ))}
             </View>
           </Fragment>
@@ -37,5 +51,5 @@ export function ContextSummarySheet({ summary }: { summary: string }): ReactElem
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  section: { gap: spacing.xs },
+  section: { gap: spacing.sm },
 });

@@ -39,7 +39,7 @@ export function DownloadProgress(): ReactElement {
 
   return (
     <Card hasTape>
-      <SectionHeader title={hasFailed ? 'Download stopped' : title}>
+      <SectionHeader title={hasFailed ? 'Stopped' : title}>
         <AppText variant="stat" color={hasFailed ? 'textSecondary' : 'primary'}>
           {percent}%
         </AppText>

@@ -21,12 +21,12 @@ const FACTS: Fact[] = [
   {
     icon: 'download',
     title: 'Download it once',
-    caption: 'Keep the app open. You can pause, or use the other tabs.',
+    caption: 'After that, it works with no connection.',
   },
   {
     icon: 'phone',
     title: 'Best on a recent phone',
-    caption: 'The coach uses up to 2.5 GB of memory while it’s open.',
+    caption: 'It uses about 2.5 GB of memory.',
   },
 ];
 
@@ -45,7 +45,6 @@ export function ModelDownloadSheet(): ReactElement {
     <Sheet
       title="Download your coach"
       subtitle={`Gemma 2 by Google · ${size}`}
-      scrollResetKey={modelState}
       footer={
         hasStarted ? (
           <DownloadActions />
@@ -54,12 +53,24 @@ export function ModelDownloadSheet(): ReactElement {
         )
       }
     >
-      {hasStarted && <DownloadProgress />}
-      <FactList facts={FACTS} />
-      <AppText variant="caption" color="textSecondary">
-        {GEMMA_NOTICE} By downloading it you agree to those terms and to the Gemma Prohibited Use
-        Policy at ai.google.dev/gemma/prohibited_use_policy.
-      </AppText>
+      {hasStarted ? (
+        <>
+          <DownloadProgress />
+          <AppText variant="caption" color="textSecondary">
+            You can close this and use the other tabs. Keep the app open until the download
+            finishes.
+          </AppText>
+        </>
+      ) : (
+        <>
+          {' '}
+          <FactList facts={FACTS} />
+          <AppText variant="caption" color="textSecondary">
+            {GEMMA_NOTICE} By downloading it you agree to those terms and to the Gemma Prohibited
+            Use Policy at ai.google.dev/gemma/prohibited_use_policy.
+          </AppText>
+        </>
+      )}
     </Sheet>
   );
 }
