@@ -56,7 +56,7 @@ async function getRequiredBytes(dependencies: AppDependencies): Promise<number> 
   return remainingBytes + STORAGE_MARGIN_BYTES;
 }
 
-async function assertFreeSpace(dependencies: AppDependencies): Promise<void> {
+async function checkRemainderFits(dependencies: AppDependencies): Promise<void> {
   const requiredBytes = await getRequiredBytes(dependencies);
   if ((await dependencies.fileSystem.getFreeBytes()) < requiredBytes) {
     throw new DownloadError({ reason: 'storageFull', requiredBytes });
@@ -80,7 +80,7 @@ async function transferRanges(
     });
 
   while (bytesDone < modelSource.sizeBytes && !signal.aborted) {
-    await assertFreeSpace(dependencies);
+    await checkRemainderFits(dependencies);
     const chunkPath = `${chunkDirectory}/${chunkCount++}`;
     const request = { firstByte: bytesDone, chunkPath, onStart: reportTransfer, signal };
     const isComplete = await downloadChunk(dependencies, request);
