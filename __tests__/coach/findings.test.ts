@@ -92,8 +92,14 @@ test.each([
     buildSessions([0, 1, 2, 3], { type: 'pitching' }),
   ],
   ['Live batting is rare: 0 of 120 hitting minutes.', buildMixedSessions(['tee', 'fielding'])],
-  ['Little fielding work: 0 of 240 practice minutes.', buildMixedSessions(['batting', 'running'])],
-  ['Little fitness work: 0 of 240 practice minutes.', buildMixedSessions(['batting', 'fielding'])],
+  [
+    'Your fielding work is light: 0 of 240 practice minutes.',
+    buildMixedSessions(['batting', 'running']),
+  ],
+  [
+    'Your fitness work is light: 0 of 240 practice minutes.',
+    buildMixedSessions(['batting', 'fielding']),
+  ],
 ])('practice gives the first finding "%s"', (evidence, practiceSessions) => {
   expect(getEvidence({ practiceSessions })[0]).toBe(evidence);
 });

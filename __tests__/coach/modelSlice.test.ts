@@ -45,6 +45,18 @@ test('the model directory is excluded from backups', async () => {
   );
 });
 
+test('the partial file of another model is removed', async () => {
+  const device = await createDevice();
+  const { directory } = getDeviceModelPaths(device);
+  fs.mkdirSync(directory);
+  fs.writeFileSync(`${directory}/other.partial`, 'Outdated');
+  await runModelDownload(await launchStore(device));
+
+  expect(await device.fileSystem.listFileNames(directory)).toEqual([
+    `${device.modelSource.sha256}.gguf`,
+  ]);
+});
+
 test('starting twice downloads each range once', async () => {
   const device = await createDevice();
   const store = await launchStore(device);

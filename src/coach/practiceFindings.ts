@@ -83,7 +83,7 @@ function createNeglectRule(area: PracticeArea, drill: Drill): FindingRule {
     const areaMinutes = sumMinutes(sessions, area.types);
     if (!hasPracticeSample(sessions) || areaMinutes >= totalMinutes * NEGLECTED_SHARE) return null;
     return {
-      evidence: `Little ${area.name} work: ${areaMinutes} of ${totalMinutes} practice minutes.`,
+      evidence: `Your ${area.name} work is light: ${areaMinutes} of ${totalMinutes} practice minutes.`,
       drill,
     };
   };

@@ -1,4 +1,4 @@
-export type StreamOptions = {
+type StreamOptions = {
   maxTokenCount: number;
   onToken(token: string): void;
   signal: AbortSignal;

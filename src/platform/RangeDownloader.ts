@@ -1,6 +1,6 @@
 export type RangeHeaders = { statusCode: number; contentRange: string | null };
 
-export type RangeRequest = {
+type RangeRequest = {
   url: string;
   /** Both bounds are inclusive, as in the `Range` header. */
   firstByte: number;

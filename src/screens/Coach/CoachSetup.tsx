@@ -16,8 +16,8 @@ import { WhistleArt } from './WhistleArt';
 
 const FEATURES: Fact[] = [
   { icon: 'chart', title: 'Reads your notebook', caption: 'Games, practice and form clips' },
-  { icon: 'flag', title: 'Picks your next drill', caption: 'And shows the numbers behind it' },
-  { icon: 'lock', title: 'Keeps it private', caption: 'Nothing you ask leaves this phone' },
+  { icon: 'flag', title: 'Picks your next drill', caption: 'With the numbers behind it' },
+  { icon: 'lock', title: 'Keeps it private', caption: 'Questions stay on this phone' },
 ];
 
 /** The tab until the model is ready. */

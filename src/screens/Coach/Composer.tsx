@@ -22,6 +22,7 @@ export function Composer(): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isAnswering = useAppStore(state => state.pendingAnswer !== null);
   const isStopping = useAppStore(state => state.pendingAnswer?.isStopping);
+  const hasLoadFailed = useAppStore(state => state.engineStatus === 'failed');
   const otherPlayerName = useAppStore(
     ({ profiles, activeProfile, pendingAnswer }) =>
       profiles.find(({ id }) => id === pendingAnswer?.profileId && id !== activeProfile?.id)?.name,
@@ -46,7 +47,7 @@ export function Composer(): ReactElement {
           The coach is finishing an answer for {otherPlayerName}.
         </AppText>
       )}
-      {!isKeyboardVisible && !isAnswering && (
+      {!isKeyboardVisible && !isAnswering && !hasLoadFailed && (
         <ChipScroller>
           {QUICK_PROMPTS.map(prompt => (
             <Chip key={prompt} label={prompt} onPress={() => run(() => askCoach(prompt))} />

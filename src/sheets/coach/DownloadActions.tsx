@@ -8,19 +8,18 @@ import { useAppStore } from '../../store/useAppStore';
 export function DownloadActions(): ReactElement {
   const openSheet = useOpenSheet();
   const hasFailed = useAppStore(state => state.settings.modelState === 'error');
-  const isPaused = useAppStore(state => state.settings.isModelDownloadPaused);
-  const isVerifying = useAppStore(state => state.downloadStatus.phase === 'verifying');
+  const phase = useAppStore(state => state.downloadStatus.phase);
   const startModelDownload = useAppStore(state => state.startModelDownload);
   const pauseModelDownload = useAppStore(state => state.pauseModelDownload);
   const deleteModel = useAppStore(state => state.deleteModel);
 
-  if (!hasFailed && !isPaused) {
+  if (phase !== 'idle' && phase !== 'failed') {
     return (
       <Button
         variant="secondary"
         icon="pause"
         label="Pause"
-        disabled={isVerifying}
+        disabled={phase === 'verifying'}
         onPress={pauseModelDownload}
       />
     );

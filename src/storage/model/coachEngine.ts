@@ -7,7 +7,7 @@ import { createTaskQueue } from './taskQueue';
 
 export type EngineStatus = 'unloaded' | 'loading' | 'loaded' | 'failed';
 
-export type AnswerRequest = {
+type AnswerRequest = {
   context: CoachContext;
   messages: CoachMessage[];
   question: CoachMessage;

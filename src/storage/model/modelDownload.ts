@@ -8,7 +8,7 @@ import type { AppDependencies } from '../../dependencies';
 import { isStorageFullError } from '../storageErrors';
 import { downloadChunk } from './chunkDownload';
 import { DownloadError } from './downloadError';
-import { getModelPaths, getSizeOrZero } from './modelFiles';
+import { getModelPaths, getSizeOrZero, prepareModelDirectory } from './modelFiles';
 
 type DownloadOptions = {
   onStatus(status: DownloadStatus): void;
@@ -107,9 +107,7 @@ async function installModel(
 ): Promise<void> {
   const { fileSystem, fileHasher, modelSource } = dependencies;
   const paths = getModelPaths(fileSystem, modelSource);
-  await fileSystem.makeDirectory(paths.directory, { excludeFromBackup: true });
-  await fileSystem.remove(paths.chunkDirectory);
-  await fileSystem.makeDirectory(paths.chunkDirectory);
+  await prepareModelDirectory(fileSystem, modelSource);
   await options.onProgress(await getBytesDone(dependencies));
   await transferRanges(dependencies, options);
   if (options.signal.aborted) return;

@@ -21,6 +21,20 @@ export function getModelPaths(fileSystem: FileSystem, { sha256 }: ModelSource): 
   };
 }
 
+/** Creates the directories, and removes what an interrupted range or another model left in them. */
+export async function prepareModelDirectory(
+  fileSystem: FileSystem,
+  source: ModelSource,
+): Promise<void> {
+  const { directory, chunkDirectory } = getModelPaths(fileSystem, source);
+  await fileSystem.makeDirectory(directory, { excludeFromBackup: true });
+  for (const name of await fileSystem.listFileNames(directory)) {
+    if (!name.startsWith(source.sha256)) await fileSystem.remove(`${directory}/${name}`);
+  }
+  await fileSystem.remove(chunkDirectory);
+  await fileSystem.makeDirectory(chunkDirectory);
+}
+
 /** Returns 0 for a file that does not exist. */
 export async function getSizeOrZero(fileSystem: FileSystem, path: string): Promise<number> {
   return (await fileSystem.exists(path)) ? fileSystem.getSize(path) : 0;
