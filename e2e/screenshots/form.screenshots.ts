@@ -114,7 +114,7 @@ test('imported clips', async ({ page }) => {
   await pressControl(page, 'Restore from a backup');
   const buffer = Buffer.from(JSON.stringify(backup));
   await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
-  await pressControl(page, /^(Restore|Replace my data)$/);
+  await pressControl(page, 'Replace my data');
 
   await openTab(page, 'Form');
   await captureState(page, 'form-list-imported');

@@ -19,10 +19,12 @@ export type ClipTimeline = {
   metricTimesMs: Record<MetricKey, number | null>;
 };
 
-export const SEQUENCE_FRAME_COUNT = 6;
+const SEQUENCE_FRAME_COUNT = 6;
 
-/** In ms of real time around the peak. */
-const MOTION_WINDOW = { beforeMs: 500, afterMs: 300 };
+/** In ms of real time. */
+type PeakWindow = { beforeMs: number; afterMs: number };
+
+export const SEQUENCE_WINDOW: PeakWindow = { beforeMs: 500, afterMs: 300 };
 
 /** Absorbs the rounding of timestamps to a container's time base. */
 const TIMESTAMP_TOLERANCE_MS = 1;
@@ -97,17 +99,22 @@ export function findFrameAtPeakOffset(timeline: ClipTimeline, peakOffsetMs: numb
   return findNearestFrameIndex(timeline.timestampsMs, toFileTime(timeline, peakOffsetMs));
 }
 
-/** Returns the poses of the swing or pitch itself, without the waiting before and after it. */
-export function getMotionPoses(timeline: ClipTimeline): PoseFrame[] {
-  const startMs = toFileTime(timeline, -MOTION_WINDOW.beforeMs);
-  return sliceByTime(timeline.poses, startMs, toFileTime(timeline, MOTION_WINDOW.afterMs));
+export function getPosesAroundPeak(
+  timeline: ClipTimeline,
+  { beforeMs, afterMs }: PeakWindow,
+): PoseFrame[] {
+  return sliceByTime(
+    timeline.poses,
+    toFileTime(timeline, -beforeMs),
+    toFileTime(timeline, afterMs),
+  );
 }
 
 /** Returns evenly spaced frame indexes over the motion. Near an end of the clip the window shrinks. */
 export function selectSequenceFrames(timeline: ClipTimeline): number[] {
   const lastIndex = timeline.timestampsMs.length - 1;
-  const startMs = Math.max(-MOTION_WINDOW.beforeMs, getPeakOffset(timeline, 0));
-  const endMs = Math.min(MOTION_WINDOW.afterMs, getPeakOffset(timeline, lastIndex));
+  const startMs = Math.max(-SEQUENCE_WINDOW.beforeMs, getPeakOffset(timeline, 0));
+  const endMs = Math.min(SEQUENCE_WINDOW.afterMs, getPeakOffset(timeline, lastIndex));
   const intervalMs = (endMs - startMs) / (SEQUENCE_FRAME_COUNT - 1);
   return Array.from({ length: SEQUENCE_FRAME_COUNT }, (_, index) =>
     findFrameAtPeakOffset(timeline, startMs + index * intervalMs),

@@ -61,17 +61,16 @@ export function formatDifference(difference: number, key: MetricKey, units: Unit
   return `${amount} ${difference > 0 ? increase : decrease}`;
 }
 
-/** The caption under a metric: its change from `previous`, or why it has no value. */
+/** The two lines under a metric: its change from `previous`, or why it has no value. */
 export function describeChange(
   metrics: FormMetrics,
   previous: FormMetrics | undefined,
   key: MetricKey,
   units: UnitSystem,
-): string {
-  if (metrics[key] === null) return 'Not measurable from this angle';
+): [string, string] {
+  if (metrics[key] === null) return ['Not visible from', 'this angle'];
   const difference = previous ? getDisplayDifference(metrics, previous, key, units) : null;
-  if (difference === null) return 'Nothing to compare yet';
-  return difference === 0
-    ? 'Same as last'
-    : `${formatDifference(difference, key, units)} than last`;
+  if (difference === null) return ['No earlier', 'figure'];
+  if (difference === 0) return ['The same', 'as last'];
+  return [formatDifference(difference, key, units), 'than last'];
 }

@@ -12,6 +12,9 @@ const MARGINS = { top: 0.2, bottom: 0.08, side: 0.1 };
 /** Limits the zoom on a distant player, as a fraction of the frame's shorter side. */
 const MIN_EXTENT_FRACTION = 0.2;
 
+/** The margins can give up this much to avoid thin bars beside the video. */
+const MAX_COVER_ZOOM = 1.1;
+
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
@@ -41,25 +44,40 @@ function getAxisOffset(focus: number, frameLength: number, viewLength: number): 
   return clamp(viewLength / 2 - focus, viewLength - frameLength, 0);
 }
 
-/**
- * Returns where the whole video frame lies, in the coordinates of a view of `viewSize`, when the
- * view shows the player of all `poses` as large as fits.
- */
+function getContainScale(size: Size, viewSize: Size): number {
+  return Math.min(viewSize.width / size.width, viewSize.height / size.height);
+}
+
+/** `focus` is in pixels of the video. */
+function positionFrame(videoSize: Size, viewSize: Size, scale: number, focus: Point): Rectangle {
+  const width = videoSize.width * scale;
+  const height = videoSize.height * scale;
+  return {
+    x: getAxisOffset(focus.x * scale, width, viewSize.width),
+    y: getAxisOffset(focus.y * scale, height, viewSize.height),
+    width,
+    height,
+  };
+}
+
+/** Returns where the video frame lies in a view of `viewSize` that shows all of it. */
+export function fitWholeFrame(videoSize: Size, viewSize: Size): Rectangle {
+  return positionFrame(videoSize, viewSize, getContainScale(videoSize, viewSize), { x: 0, y: 0 });
+}
+
+/** Returns where the video frame lies in a view of `viewSize` that is zoomed to the player of `poses`. */
 export function fitFrameToPlayer(
   poses: readonly PoseFrame[],
   videoSize: Size,
   viewSize: Size,
 ): Rectangle {
   const bounds = getPlayerBounds(poses, videoSize);
-  const scale = Math.min(viewSize.width / bounds.width, viewSize.height / bounds.height);
-  const width = videoSize.width * scale;
-  const height = videoSize.height * scale;
-  return {
-    x: getAxisOffset((bounds.x + bounds.width / 2) * scale, width, viewSize.width),
-    y: getAxisOffset((bounds.y + bounds.height / 2) * scale, height, viewSize.height),
-    width,
-    height,
-  };
+  const playerScale = getContainScale(bounds, viewSize);
+  const coverScale = 1 / getContainScale(viewSize, videoSize);
+  const scale =
+    coverScale <= playerScale * MAX_COVER_ZOOM ? Math.max(playerScale, coverScale) : playerScale;
+  const center = { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 };
+  return positionFrame(videoSize, viewSize, scale, center);
 }
 
 /** Returns the part of the frame that a view of `viewSize` shows. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import Video, { type VideoRef } from 'react-native-video';
 import { useStore } from 'zustand';
-import { getFrameTime, getMotionPoses, type ClipTimeline } from '../../analysis/clipTimeline';
+import { getFrameTime, getPosesAroundPeak, type ClipTimeline } from '../../analysis/clipTimeline';
 import { fitFrameToPlayer, projectPoint, type Size } from '../../analysis/playerLayout';
 import { getPoseAtTime } from '../../analysis/poseInterpolation';
 import { sliceByTime } from '../../analysis/timeSeries';
@@ -27,6 +27,9 @@ type Props = PropsWithChildren<{
 /** In ms of real time. */
 const TRAIL_DURATION_MS = 400;
 
+/** Covers a wind-up and a follow-through, but not a walk to or from the phone. */
+const ZOOM_WINDOW = { beforeMs: 1200, afterMs: 600 };
+
 /** The video, zoomed to the player, under the skeleton and the wrist's trail. */
 export function ClipStage(props: Props): ReactElement {
   const { timeline, videoUri, playback, size, isOverlayVisible, children } = props;
@@ -44,7 +47,11 @@ export function ClipStage(props: Props): ReactElement {
 
   const source = useMemo(() => (videoUri === null ? null : { uri: videoUri }), [videoUri]);
   const frameBounds = useMemo(
-    () => fitFrameToPlayer(getMotionPoses(timeline), timeline.videoSize, { width, height }),
+    () =>
+      fitFrameToPlayer(getPosesAroundPeak(timeline, ZOOM_WINDOW), timeline.videoSize, {
+        width,
+        height,
+      }),
     [timeline, width, height],
   );
   const hasVideo = source !== null && !hasVideoError;

@@ -9,7 +9,7 @@ const FIGURES = {
   swing: {
     head: { cx: 48, cy: 25 },
     torso: 'M48 39L50 57',
-    limbs: 'M48 57L41 71L33 85M52 57L61 70L66 85M45 39L52 49L63 46M52 38L63 46',
+    limbs: 'M48 57L41 71L33 85M52 57L61 70L66 85M46 40L53 47L63 46M52 38L63 46',
     equipment: 'M63 46L79 28',
   },
   pitch: {

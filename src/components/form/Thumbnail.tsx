@@ -29,6 +29,7 @@ export function Thumbnail({ analysis }: { analysis: FormAnalysis }): ReactElemen
           height="100%"
           viewBox={`0 0 ${overlay.imageSize.width} ${overlay.imageSize.height}`}
           preserveAspectRatio="xMidYMid slice"
+          style={StyleSheet.absoluteFill}
         >
           <Skeleton landmarks={overlay.landmarks} frameBounds={overlay.frameBounds} />
         </Svg>

@@ -15,7 +15,7 @@ type VideoSeeking = {
 const SEEK_TIMEOUT_MS = 400;
 
 /** Android shows the first frame at or after the target; other players, the frame that contains it. */
-export function getSeekSeconds(timestampsMs: number[], frameIndex: number): number {
+function getSeekSeconds(timestampsMs: number[], frameIndex: number): number {
   const timeMs = timestampsMs[frameIndex] ?? 0;
   if (Platform.OS === 'android') return Math.floor(timeMs) / 1000;
   const neighborMs = timestampsMs[frameIndex + 1] ?? timestampsMs[frameIndex - 1] ?? timeMs;

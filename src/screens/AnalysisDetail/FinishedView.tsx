@@ -36,7 +36,7 @@ export function FinishedView({ analysis, onCompare }: Props): ReactElement {
         <ClipPlayer analysis={analysis} timeline={timeline} videoUri={videoUri} />
       ) : (
         <>
-          <ClipPhoto analysis={analysis} caption="Just the numbers" />
+          <ClipPhoto analysis={analysis} caption="Numbers only" />
           <MetricCards analysis={analysis} />
           <Notice
             tone="info"
@@ -76,7 +76,7 @@ export function FinishedView({ analysis, onCompare }: Props): ReactElement {
         )}
         <AppText variant="caption" color="textSecondary" align="center">
           {joinDetails([
-            `${Math.round(fps * slowMotionFactor)} fps`,
+            `Filmed at ${Math.round(fps * slowMotionFactor)} fps`,
             slowMotionFactor > 1 && `${slowMotionFactor}× slow motion`,
             hasLowFrameRate(analysis) && LOW_FRAME_RATE_MESSAGE,
           ])}

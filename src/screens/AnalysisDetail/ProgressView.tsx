@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { FormAnalysis } from '../../analysis/types';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { AnalysisProgressBar } from '../../components/form/AnalysisProgressBar';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useAppStore } from '../../store/useAppStore';
+import { spacing } from '../../theme/measures';
 import { ClipPhoto } from './ClipPhoto';
 
 /** A queued or running analysis. */
@@ -13,7 +15,7 @@ export function ProgressView({ analysis }: { analysis: FormAnalysis }): ReactEle
   const { run, isRunning } = useAsyncAction();
   const isQueued = analysis.status === 'queued';
   return (
-    <>
+    <View style={styles.content}>
       <ClipPhoto analysis={analysis} caption={isQueued ? 'On deck' : 'Analysing…'} />
       <AnalysisProgressBar analysisId={analysis.id} />
       <AppText color="textSecondary" align="center">
@@ -27,6 +29,10 @@ export function ProgressView({ analysis }: { analysis: FormAnalysis }): ReactEle
         isBusy={isRunning}
         onPress={() => run(() => cancelAnalysis(analysis.id))}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+});

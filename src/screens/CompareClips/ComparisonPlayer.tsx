@@ -54,7 +54,7 @@ function Legend({ label, isOther }: { label: string; isOther?: boolean }): React
           strokeDasharray={isOther ? '4 3' : undefined}
         />
       </Svg>
-      <AppText variant="script" numberOfLines={1} style={styles.label}>
+      <AppText variant="captionStrong" numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
   stages: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1, gap: spacing.xs },
   legend: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  label: { flexShrink: 1, paddingRight: spacing.xs },
+  label: { flexShrink: 1 },
 });

@@ -46,7 +46,7 @@ export function DifferenceTable({ earlier, later }: Props): ReactElement {
               </AppText>
               <View style={styles.values}>
                 <AppText variant="stat">{earlierValue}</AppText>
-                <AppText variant="label" color="primary" align="center" style={styles.difference}>
+                <AppText variant="captionStrong" align="center" style={styles.difference}>
                   {difference}
                 </AppText>
                 <AppText variant="stat">{laterValue}</AppText>

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { resolveStatus } from '../../analysis/analysisStatus';
 import { formatAnalysisDate, KIND_LABELS, summarizeAnalysis } from '../../analysis/analysisText';
 import type { FormAnalysis } from '../../analysis/types';
@@ -11,7 +11,7 @@ import { PhotoFrame } from '../../components/PhotoFrame';
 import { Touchable } from '../../components/Touchable';
 import { THUMBNAIL_SIZE } from '../../storage/services/thumbnailFiles';
 import { useAppStore } from '../../store/useAppStore';
-import { joinDetails } from '../../text/textFormat';
+import { spacing } from '../../theme/measures';
 
 type Props = {
   analysis: FormAnalysis;
@@ -41,14 +41,16 @@ export const AnalysisCard = memo(function AnalysisCard(props: Props): ReactEleme
         style={styles.frame}
         caption={
           <>
-            <AppText variant="script">{KIND_LABELS[kind]}</AppText>
-            {status === 'running' ? (
-              <AnalysisProgressBar analysisId={id} />
-            ) : (
-              <AppText variant="label" color="textSecondary">
-                {joinDetails([date, status === 'done' && summary])}
+            <View style={styles.heading}>
+              <AppText variant="script" style={styles.kind}>
+                {KIND_LABELS[kind]}
               </AppText>
-            )}
+              <AppText variant="label" color="textSecondary">
+                {date}
+              </AppText>
+            </View>
+            {status === 'done' && <AppText variant="label">{summary}</AppText>}
+            {status === 'running' && <AnalysisProgressBar analysisId={id} />}
           </>
         }
       >
@@ -60,5 +62,12 @@ export const AnalysisCard = memo(function AnalysisCard(props: Props): ReactEleme
 });
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, gap: 2, padding: 8 },
+  frame: { flexGrow: 1, gap: 2, padding: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  kind: { paddingRight: spacing.sm },
 });

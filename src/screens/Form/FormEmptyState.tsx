@@ -9,7 +9,7 @@ import { spacing } from '../../theme/measures';
 import { FilmingArt } from './FilmingArt';
 
 const FILMING_TIPS = [
-  'Stand side-on, with the whole body in view',
+  'Stand side-on, whole body in view',
   'Keep the phone still, at about hip height',
   `One swing or pitch, up to ${MAX_CLIP_SECONDS} seconds`,
   'Use 60 fps or slow motion if you can',

@@ -68,6 +68,7 @@ export function ClipOptionsSheet(props: Props): ReactElement {
       hasUnsavedEdits={hasEdits}
       isLocked={isRunning}
       errorMessage={errorMessage}
+      scrollResetKey={slowMotionFactor}
       footer={
         <Button label={`Analyse ${kind}`} isBusy={isRunning} onPress={() => run(submitOptions)} />
       }
@@ -79,6 +80,13 @@ export function ClipOptionsSheet(props: Props): ReactElement {
         crop={crop}
         onCropChange={nextCrop => updateDraft({ crop: nextCrop })}
       />
+      {slowMotionFactor > 1 && (
+        <SlowedRangeFields
+          timestampsMs={videoInfo.frameTimestampsMs}
+          range={draft.range}
+          onChange={changeRange}
+        />
+      )}
       <View style={styles.framing}>
         <RowText
           title="Frame the player"
@@ -119,13 +127,6 @@ export function ClipOptionsSheet(props: Props): ReactElement {
         getLabel={factor => (factor === 1 ? 'Normal' : `${factor}× slow`)}
         onChange={factor => updateDraft({ slowMotionFactor: factor })}
       />
-      {slowMotionFactor > 1 && (
-        <SlowedRangeFields
-          timestampsMs={videoInfo.frameTimestampsMs}
-          range={draft.range}
-          onChange={changeRange}
-        />
-      )}
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { toRoundedSeconds } from '../../analysis/clipRules';
-import { fitFrameToPlayer } from '../../analysis/playerLayout';
+import { fitWholeFrame } from '../../analysis/playerLayout';
 import { AppText } from '../../components/AppText';
 import { MediaBadge } from '../../components/form/MediaBadge';
 import { mediaColors } from '../../components/form/mediaColors';
@@ -34,7 +34,7 @@ export function ClipStill({
   const width = useContentWidth();
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
   const size = { width, height: Math.min(maxHeight, (width * videoInfo.height) / videoInfo.width) };
-  const frameBounds = fitFrameToPlayer([], videoInfo, size);
+  const frameBounds = fitWholeFrame(videoInfo, size);
   const {
     images: [image],
     hasFailed,

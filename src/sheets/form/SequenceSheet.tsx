@@ -4,9 +4,10 @@ import type Svg from 'react-native-svg';
 import { describePeakOffset } from '../../analysis/analysisText';
 import {
   getFrameTime,
-  getMotionPoses,
   getPeakOffset,
+  getPosesAroundPeak,
   selectSequenceFrames,
+  SEQUENCE_WINDOW,
   type ClipTimeline,
 } from '../../analysis/clipTimeline';
 import { clamp, fitFrameToPlayer, getVisibleCrop } from '../../analysis/playerLayout';
@@ -60,7 +61,12 @@ export function SequenceSheet({ analysis, timeline, hasVideo }: Props): ReactEle
   const [isSkeletonVisible, setIsSkeletonVisible] = useState(true);
 
   const frameBounds = useMemo(
-    () => fitFrameToPlayer(getMotionPoses(timeline), timeline.videoSize, CELL_SIZE),
+    () =>
+      fitFrameToPlayer(
+        getPosesAroundPeak(timeline, SEQUENCE_WINDOW),
+        timeline.videoSize,
+        CELL_SIZE,
+      ),
     [timeline],
   );
   const timesMs = draft.frameIndexes.map(index => getFrameTime(timeline, index));

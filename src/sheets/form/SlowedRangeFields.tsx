@@ -61,7 +61,8 @@ export function SlowedRangeFields({ timestampsMs, range, onChange }: Props): Rea
   return (
     <View>
       <AppText variant="caption" color="textSecondary">
-        Mark the part that plays slowly. Only that part is analysed.
+        Mark the part that plays slowly, or just the swing or pitch inside it. Only that is
+        analysed.
       </AppText>
       {renderBound('Start', startIndex, moveStart)}
       {renderBound('End', endIndex, moveEnd)}
