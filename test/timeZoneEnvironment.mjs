@@ -4,8 +4,8 @@ const loadModule = createRequire(import.meta.url);
 const ReactNativeEnvironment = loadModule(loadModule('@react-native/jest-preset').testEnvironment);
 
 /**
- * Gives a test file the global `setTimeZone(name)`. A test sees only a copy of `process.env`,
- * so `TZ` must be set from here for Node to apply it.
+ * React Native's environment, plus the global `setTimeZone(name)`. A test sees only a copy of
+ * `process.env`, so `TZ` must be set from here for Node to apply it.
  */
 export default class TimeZoneEnvironment extends ReactNativeEnvironment {
   originalTimeZone = process.env.TZ;

@@ -1,4 +1,3 @@
-/** @jest-environment ./test/timeZoneEnvironment.mjs */
 import { act, screen } from '@testing-library/react-native';
 import { getMsUntilMidnight } from '../../src/calendar/calendarDate';
 import { getStreaks } from '../../src/practice/practiceStats';

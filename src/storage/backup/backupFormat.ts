@@ -2,7 +2,7 @@ import type { PoseTrack } from '../../analysis/types';
 import type { ThemePreference, UnitSystem } from '../../settings/types';
 import type { Notebook } from '../sql/notebookRepository';
 
-export const BACKUP_FORMAT = 'inningbook-export';
+export const FORMAT_NAME = 'inningbook-export';
 export const SCHEMA_VERSION = 1;
 
 /** An import reads the file as one string, and Hermes limits a string to 2^28 characters. */

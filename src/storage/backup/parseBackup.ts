@@ -8,7 +8,7 @@ import type { RecordIdentity } from '../recordIdentity';
 import type { Notebook } from '../sql/notebookRepository';
 import { readAnalysis } from './analysisReader';
 import {
-  BACKUP_FORMAT,
+  FORMAT_NAME,
   BackupError,
   SCHEMA_VERSION,
   type Backup,
@@ -144,7 +144,7 @@ function parseJson(text: string): unknown {
 /** Validates the whole text of an export file. Throws a `BackupError` for its first problem. */
 export function parseBackup(text: string): Backup {
   const root = parseJson(text);
-  if (!isJsonObject(root) || root.format !== BACKUP_FORMAT) {
+  if (!isJsonObject(root) || root.format !== FORMAT_NAME) {
     throw new BackupError({
       message: 'This file isn’t an Inningbook backup. Choose a file made with Export data.',
     });

@@ -2,7 +2,7 @@ import type { PoseTrack } from '../../analysis/types';
 import { compareOldestFirst } from '../../profiles/recordOrder';
 import type { RecordIdentity } from '../recordIdentity';
 import type { NotebookSnapshot } from '../sql/notebookRepository';
-import { BACKUP_FORMAT, SCHEMA_VERSION, type Backup } from './backupFormat';
+import { FORMAT_NAME, SCHEMA_VERSION, type Backup } from './backupFormat';
 
 /** Each append crosses into native code, so small records are joined up to this many characters. */
 const MIN_CHUNK_LENGTH = 256 * 1024;
@@ -14,7 +14,7 @@ export async function serializeBackup(
   { notebook, loadTrack }: NotebookSnapshot,
   appendText: (text: string) => Promise<void>,
 ): Promise<void> {
-  const envelope = { format: BACKUP_FORMAT, schemaVersion: SCHEMA_VERSION, ...header };
+  const envelope = { format: FORMAT_NAME, schemaVersion: SCHEMA_VERSION, ...header };
   // The envelope's closing brace is written after the collections.
   let chunk = JSON.stringify(envelope).slice(0, -1);
 
