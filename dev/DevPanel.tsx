@@ -18,9 +18,9 @@ export function DevPanel({ dependencies, fileSystem }: Props): ReactElement {
   const faults = useFaults();
   const [status, setStatus] = useState('');
 
-  async function loadSample(): Promise<void> {
-    const { loadSampleCareer } = await import('./sample/loadSampleCareer');
-    await loadSampleCareer(dependencies, fileSystem);
+  async function loadSample(scale?: number): Promise<void> {
+    const { loadSampleData } = await import('./sample/loadSampleData');
+    await loadSampleData(dependencies, fileSystem, scale);
   }
 
   async function runAndReload(task: () => Promise<void>): Promise<void> {
@@ -38,8 +38,10 @@ export function DevPanel({ dependencies, fileSystem }: Props): ReactElement {
       <h1>Inningbook preview</h1>
       <p>The real app, with browser stand-ins for the phone’s storage, pickers and share sheet.</p>
       <h2>Data</h2>
-      <p>Both buttons replace what the preview holds.</p>
+      <p>Each button replaces what the preview holds.</p>
       <button onClick={() => runAndReload(loadSample)}>Load sample career</button>
+      <button onClick={() => runAndReload(() => loadSample(1))}>Load 300 games</button>
+      <button onClick={() => runAndReload(() => loadSample(10))}>Load 3,000 games</button>
       <button onClick={() => runAndReload(resetPreview)}>Reset to a fresh install</button>
       <p role="status">{status}</p>
       <h2>Faults</h2>

@@ -1,10 +1,12 @@
 import type { Database } from 'sql.js';
 import type { SqlDatabase, SqlRow, SqlValue } from '../src/platform/SqlDatabase';
 
+export type Statement = [sql: string, parameters: SqlValue[]];
+
 type Hooks = {
   /** Runs before each statement of a transaction, and throws to simulate a failed write. */
   beforeWrite(sql: string): void;
-  afterCommit?(): Promise<void>;
+  afterCommit?(statements: Statement[]): Promise<void>;
 };
 
 /** Runs the phone's SQL on sql.js, for the preview and for Jest. The caller keeps `database` open. */
@@ -19,23 +21,26 @@ export function wrapSqlJsDatabase(database: Database, hooks: Hooks): SqlDatabase
     });
   }
 
-  async function executeWrite(sql: string, parameters?: SqlValue[]): Promise<SqlRow[]> {
-    hooks.beforeWrite(sql);
-    return execute(sql, parameters);
-  }
-
   return {
     execute,
     async transaction(work) {
+      const statements: Statement[] = [];
       await execute('BEGIN');
       try {
-        await work({ execute: executeWrite });
-        await executeWrite('COMMIT');
+        await work({
+          async execute(sql, parameters = []) {
+            hooks.beforeWrite(sql);
+            statements.push([sql, parameters]);
+            return execute(sql, parameters);
+          },
+        });
+        hooks.beforeWrite('COMMIT');
+        await execute('COMMIT');
       } catch (error) {
         await execute('ROLLBACK');
         throw error;
       }
-      await hooks.afterCommit?.();
+      await hooks.afterCommit?.(statements);
     },
     close() {},
   };

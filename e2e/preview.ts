@@ -36,10 +36,10 @@ export async function completeOnboarding(page: Page, { name = 'Riley', role = 'T
   await expect(getControl(page, 'Add your first game')).toBeVisible();
 }
 
-export async function loadSampleCareer(page: Page) {
+export async function loadSampleCareer(page: Page, buttonName = 'Load sample career') {
   await page.goto('/');
   await expect(getControl(page, 'Get started')).toBeVisible();
-  await clickPanelControl(page, 'Load sample career');
+  await clickPanelControl(page, buttonName);
   await expect(getControl(page, 'All stats')).toBeVisible({ timeout: 120_000 });
 }
 

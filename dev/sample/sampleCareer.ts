@@ -1,3 +1,4 @@
+import type { PoseTrack } from '../../src/analysis/types';
 import { addDays, getYear, type CalendarDate } from '../../src/calendar/calendarDate';
 import type { Game, PastSeason } from '../../src/games/types';
 import type { Profile } from '../../src/profiles/types';
@@ -5,6 +6,8 @@ import { compareLatestDateFirst } from '../../src/profiles/recordOrder';
 import type { Notebook } from '../../src/storage/sql/notebookRepository';
 import { createRandom, type Random } from './random';
 import { generateGame, generateSession } from './sampleRecords';
+
+export type SampleData = { notebook: Notebook; tracks: Map<string, PoseTrack> };
 
 export const SAMPLE_PROFILE_ID = 'riley';
 const SIBLING_PROFILE_ID = 'sam';

@@ -11,6 +11,7 @@ import {
   useRef,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
 } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,8 +44,16 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 
-/** The library creates the backdrop itself, so its press handler arrives through a context. */
-const BackdropPressContext = createContext<(() => void) | null>(null);
+/**
+ * Carries the props that change on every edit of a form past the library's component, which is
+ * expensive to render and also creates the backdrop itself.
+ */
+const SurfaceContext = createContext<Partial<Pick<Props, 'children' | 'onBackdropPress'>>>({});
+
+function Content(): ReactNode {
+  return useContext(SurfaceContext).children;
+}
+const CONTENT = <Content />;
 
 /** The library's own press handling would close a sheet without asking about its edits. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -62,7 +71,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
         testID="sheet-backdrop"
         accessible={false}
         tabIndex={-1}
-        onPress={useContext(BackdropPressContext)}
+        onPress={useContext(SurfaceContext).onBackdropPress}
         style={StyleSheet.absoluteFill}
       />
     </BottomSheetBackdrop>
@@ -89,7 +98,7 @@ export function SheetSurface(props: Props): ReactElement {
   }, [isClosing, remove]);
 
   return (
-    <BackdropPressContext value={onBackdropPress}>
+    <SurfaceContext value={{ children, onBackdropPress }}>
       <BottomSheet
         ref={sheetRef}
         snapPoints={snapPoints}
@@ -111,9 +120,9 @@ export function SheetSurface(props: Props): ReactElement {
         backdropComponent={Backdrop}
         onClose={remove}
       >
-        {children}
+        {CONTENT}
       </BottomSheet>
-    </BackdropPressContext>
+    </SurfaceContext>
   );
 }
 
