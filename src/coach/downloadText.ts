@@ -1,6 +1,10 @@
 import { formatCount } from '../text/textFormat';
 import type { DownloadFailure } from './downloadStatus';
 
+/** The Gemma Terms of Use require this sentence verbatim. */
+export const GEMMA_NOTICE =
+  'Gemma is provided under and subject to the Gemma Terms of Use found at ai.google.dev/gemma/terms.';
+
 const BYTES_PER_MB = 1024 ** 2;
 const BYTES_PER_GB = 1024 ** 3;
 const MS_PER_MINUTE = 60_000;

@@ -3,7 +3,7 @@ import type { CoachContext, CoachMessage } from '../coach/types';
 import { compareOldestFirst, upsertRecord } from '../profiles/recordOrder';
 import type { RecordInput } from '../profiles/types';
 import { createCoachEngine, type EngineStatus } from '../storage/model/coachEngine';
-import { createTaskQueue } from '../storage/model/taskQueue';
+import { createTaskQueue } from '../storage/taskQueue';
 import { assertNoErrors } from '../text/fieldErrors';
 import { requireActiveProfile } from './profileSlice';
 import type { AppState, SliceContext } from './types';

@@ -2,7 +2,7 @@ import type { DownloadFailure, DownloadStatus } from '../coach/downloadStatus';
 import type { Settings } from '../settings/types';
 import { downloadModel } from '../storage/model/modelDownload';
 import { getModelPaths, isModelInstalled } from '../storage/model/modelFiles';
-import { createTaskQueue } from '../storage/model/taskQueue';
+import { createTaskQueue } from '../storage/taskQueue';
 import type { SliceContext } from './types';
 
 export type ModelSlice = {

@@ -98,7 +98,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, gap: spacing.sm },

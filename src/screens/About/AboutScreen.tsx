@@ -1,26 +1,18 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { version } from '../../../package.json';
 import { AppText } from '../../components/AppText';
 import { NotebookArt } from '../../components/art/NotebookArt';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { LinkButton } from '../../components/LinkButton';
 import { PhotoFrame } from '../../components/PhotoFrame';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StackHeader } from '../../components/StackHeader';
-import { showToast } from '../../components/toast';
 import type { StackScreenProps } from '../../navigationTypes';
 import { spacing } from '../../theme/measures';
 import { LICENCE_GROUPS, type LicenceGroup } from './licences';
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() =>
-    showToast('error', 'Couldn’t open your browser', `Visit ${url}`),
-  );
-}
 
 function LicenceCard({ group }: { group: LicenceGroup }): ReactElement {
   return (
@@ -35,14 +27,9 @@ function LicenceCard({ group }: { group: LicenceGroup }): ReactElement {
         </View>
       ))}
       <Divider />
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" selectable>
         {group.notice}
       </AppText>
-      {group.links.map(({ label, url }) => (
-        <View key={url} style={styles.link}>
-          <LinkButton label={label} onPress={() => openLink(url)} />
-        </View>
-      ))}
     </Card>
   );
 }
@@ -82,5 +69,4 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactEle
 
 const styles = StyleSheet.create({
   photo: { alignSelf: 'center', width: 200, marginTop: spacing.sm },
-  link: { alignSelf: 'flex-start', paddingVertical: spacing.xs },
 });

@@ -1,11 +1,12 @@
-export type LicensedWork = { name: string; copyrightHolder: string };
+import { GEMMA_NOTICE } from '../../coach/downloadText';
+
+type LicensedWork = { name: string; copyrightHolder: string };
 
 export type LicenceGroup = {
   title: string;
   licenceName: string;
   works: LicensedWork[];
   notice: string;
-  links: { label: string; url: string }[];
 };
 
 /** Every runtime dependency in package.json, and the native code that those bundle. */
@@ -52,12 +53,7 @@ export const LICENCE_GROUPS: LicenceGroup[] = [
     title: 'Coach',
     licenceName: 'Gemma Terms of Use',
     works: [{ name: 'Gemma 2', copyrightHolder: 'Google' }],
-    notice:
-      'Gemma is provided under and subject to the Gemma Terms of Use found at ai.google.dev/gemma/terms. Its Prohibited Use Policy applies to your use of the coach.',
-    links: [
-      { label: 'Gemma Terms of Use', url: 'https://ai.google.dev/gemma/terms' },
-      { label: 'Prohibited Use Policy', url: 'https://ai.google.dev/gemma/prohibited_use_policy' },
-    ],
+    notice: `${GEMMA_NOTICE} The Prohibited Use Policy at ai.google.dev/gemma/prohibited_use_policy applies to your use of the coach.`,
   },
   {
     title: 'Form analysis',
@@ -66,10 +62,7 @@ export const LICENCE_GROUPS: LicenceGroup[] = [
       { name: 'MediaPipe Tasks Vision', copyrightHolder: 'The MediaPipe Authors' },
       { name: 'MediaPipe Pose Landmarker model', copyrightHolder: 'Google' },
     ],
-    notice: 'Licensed under the Apache License, Version 2.0.',
-    links: [
-      { label: 'Read the Apache licence', url: 'https://www.apache.org/licenses/LICENSE-2.0' },
-    ],
+    notice: 'Licensed under the Apache License, Version 2.0, found at apache.org/licenses/LICENSE-2.0.',
   },
   {
     title: 'Fonts',
@@ -78,14 +71,12 @@ export const LICENCE_GROUPS: LicenceGroup[] = [
       { name: 'Caveat', copyrightHolder: 'The Caveat Project Authors' },
       { name: 'Rubik', copyrightHolder: 'The Rubik Project Authors' },
     ],
-    notice: 'This Font Software is licensed under the SIL Open Font License, Version 1.1.',
-    links: [{ label: 'Read the font licence', url: 'https://openfontlicense.org' }],
+    notice: 'This Font Software is licensed under the SIL Open Font License, Version 1.1, found at openfontlicense.org.',
   },
   {
     title: 'Libraries',
     licenceName: 'MIT License',
     works: MIT_LIBRARIES,
     notice: MIT_TEXT,
-    links: [],
   },
 ];

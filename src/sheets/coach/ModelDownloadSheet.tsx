@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { formatByteSize } from '../../coach/downloadText';
+import { formatByteSize, GEMMA_NOTICE } from '../../coach/downloadText';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -8,9 +8,6 @@ import { useAppStore } from '../../store/useAppStore';
 import { DownloadActions } from './DownloadActions';
 import { DownloadProgress } from './DownloadProgress';
 import { FactList, type Fact } from './FactList';
-
-const GEMMA_NOTICE =
-  'Gemma is provided under and subject to the Gemma Terms of Use found at ai.google.dev/gemma/terms.';
 
 const FACTS: Fact[] = [
   {

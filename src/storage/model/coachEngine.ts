@@ -3,7 +3,7 @@ import { buildPrompt, MAX_ANSWER_TOKEN_COUNT, selectRecentExchanges } from '../.
 import type { CoachContext, CoachMessage } from '../../coach/types';
 import type { AppDependencies } from '../../dependencies';
 import { getModelPaths } from './modelFiles';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../taskQueue';
 
 export type EngineStatus = 'unloaded' | 'loading' | 'loaded' | 'failed';
 

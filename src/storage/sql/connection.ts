@@ -1,4 +1,5 @@
 import type { SqlDatabase, SqlExecutor } from '../../platform/SqlDatabase';
+import { createTaskQueue } from '../taskQueue';
 import { migrateDatabase } from './migrations';
 
 /** Runs one unit of work at a time, so a read never sees another caller's open transaction. */
@@ -11,7 +12,7 @@ export type Connection = {
 /** Opens and migrates the database on first use. After a failure, the next use tries again. */
 export function createConnection(openDatabase: () => Promise<SqlDatabase>): Connection {
   let database: SqlDatabase | null = null;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function openMigratedDatabase(): Promise<SqlDatabase> {
     const openedDatabase = await openDatabase();
@@ -26,13 +27,10 @@ export function createConnection(openDatabase: () => Promise<SqlDatabase>): Conn
   }
 
   function enqueue<T>(task: (openedDatabase: SqlDatabase) => Promise<T>): Promise<T> {
-    const result = queueTail.then(async () => {
+    return enqueueTask(async () => {
       database ??= await openMigratedDatabase();
       return task(database);
     });
-    // The caller receives the rejection through `result`; the queue only needs it to settle.
-    queueTail = result.catch(() => undefined);
-    return result;
   }
 
   return {
