@@ -94,6 +94,7 @@ const useStyles = createThemedStyles(colors => ({
   invalid: { borderColor: colors.error, backgroundColor: colors.errorContainer },
   controls: { flexDirection: 'row' },
   button: {
+    zIndex: 1,
     width: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
@@ -106,6 +107,8 @@ const useStyles = createThemedStyles(colors => ({
     textAlign: 'center',
     fontFamily: fonts.bold,
     fontSize: 20,
+    // Three digits are wider than the gap between the buttons on a narrow screen.
+    marginHorizontal: -spacing.sm,
   },
   label: { marginTop: -spacing.sm, paddingBottom: 6, pointerEvents: 'none' },
 }));

@@ -78,7 +78,6 @@ export function ItemEditor({ label, item, errors, onChange, onRemove }: Props): 
 }
 
 const styles = StyleSheet.create({
-  // The card extends into the gutter, so that its steppers have room for three digits at 320 wide.
-  card: { padding: spacing.md, marginHorizontal: -spacing.md },
+  card: { padding: spacing.md },
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
