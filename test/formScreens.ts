@@ -17,7 +17,7 @@ export async function openNewestClip() {
   await openTab('Form');
   const [card] = await screen.findAllByRole('button', { name: /^(Swing|Pitch), / });
   await act(async () => fireEvent.press(card));
-  await waitFor(() => expect(screen.queryByLabelText('Opening the clip')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Opening the clip')).not.toBeOnTheScreen());
 }
 
 /** Renders the app with one or several clips from `buildClip`, and opens the newest. */

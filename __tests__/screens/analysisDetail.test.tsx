@@ -15,7 +15,17 @@ import {
 import { pressControl, renderApp, selectOption } from '../../test/renderApp';
 import { readExportedFrames } from '../../test/svgExport';
 
-const playVideoTo = seconds => act(async () => fireEvent(getStagePart('video'), 'playTo', seconds));
+/** Presses Play, and runs one animation frame 100 ms later with the video, if any, at `videoSeconds`. */
+async function playBriefly(videoSeconds?: number) {
+  const requestFrame = jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+  const getTime = jest.spyOn(Date, 'now').mockReturnValue(0);
+  fireEvent.press(screen.getByRole('button', { name: 'Play' }));
+  if (videoSeconds) fireEvent(getStagePart('video'), 'playTo', videoSeconds);
+  getTime.mockReturnValue(100);
+  await act(async () => requestFrame.mock.lastCall[0](0));
+  requestFrame.mockRestore();
+  getTime.mockRestore();
+}
 
 describe('the player', () => {
   test('a step moves one video frame where only every fourth frame has a pose', async () => {
@@ -48,18 +58,23 @@ describe('the player', () => {
 
   test('playback follows the position of the video', async () => {
     await openClip(buildClip());
-    await pressControl('Play');
-    await playVideoTo(2.61);
+    await playBriefly(2.61);
 
-    expect(await screen.findByText('Frame 79 of 150')).toBeOnTheScreen();
+    expect(screen.getByText('Frame 79 of 150')).toBeOnTheScreen();
+  });
+
+  test('playback ignores a position from before its seek', async () => {
+    await openClip(buildClip());
+    await playBriefly(5);
+
+    expect(screen.getByText('Frame 76 of 150 · peak speed')).toBeOnTheScreen();
   });
 
   test('playback pauses on the last frame of the analysed range', async () => {
     await openClip(buildClip({ range: { startMs: 2000, endMs: 2600 } }));
-    await pressControl('Play');
-    await playVideoTo(2.7);
+    await playBriefly(2.7);
 
-    expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
     expect(screen.getByText('Frame 19 of 19')).toBeOnTheScreen();
   });
 
@@ -73,10 +88,11 @@ describe('the player', () => {
 
   test('the Pose switch hides the skeleton and the trail', async () => {
     await openClip(buildClip());
-    expect(getStagePart('wrist-trail')).not.toBeNull();
+    expect(getStagePart('wrist-trail')).toBeOnTheScreen();
 
     await pressControl('Pose', 'switch');
-    expect([getStagePart('skeleton'), getStagePart('wrist-trail')]).toEqual([null, null]);
+    expect(getStagePart('skeleton')).not.toBeOnTheScreen();
+    expect(getStagePart('wrist-trail')).not.toBeOnTheScreen();
   });
 
   test('"Wrong person?" runs again on the framed part', async () => {
@@ -146,10 +162,10 @@ describe('an imported analysis', () => {
     await renderApp(device);
     await openNewestClip();
     const peakSkeleton = getSkeletonPath();
-    await pressControl('Play');
+    await playBriefly();
 
-    await waitFor(() => expect(getSkeletonPath()).not.toBe(peakSkeleton));
-    expect(getStagePart('video')).toBeNull();
+    expect(getSkeletonPath()).not.toBe(peakSkeleton);
+    expect(getStagePart('video')).not.toBeOnTheScreen();
   });
 
   test('the metrics show without poses', async () => {
@@ -191,7 +207,7 @@ describe('the sequence photo', () => {
     expect(screen.getAllByTestId('skeleton')).toHaveLength(6);
 
     await pressControl('Skeleton', 'switch');
-    expect(screen.queryAllByTestId('skeleton')).toEqual([]);
+    expect(screen.queryAllByTestId('skeleton').length).toBe(0);
   });
 
   test('a denied permission saves nothing and explains why', async () => {
@@ -232,7 +248,7 @@ describe('comparing two clips', () => {
     await pressControl('Compare swings');
     await pressControl(/, about /);
     await screen.findByRole('heading', { name: 'Compare' });
-    await waitFor(() => expect(screen.queryByLabelText('Opening the clip')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Opening the clip')).not.toBeOnTheScreen());
   }
 
   test('one step moves both videos from their own peaks', async () => {

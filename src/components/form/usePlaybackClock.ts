@@ -7,6 +7,9 @@ import type { Playback } from './playback';
 /** A position further than this outside the elapsed time dates from before the seek that starts playback. */
 const MAX_DRIFT_MS = 250;
 
+/** The overlay appears one display refresh after the position is read. */
+const RENDER_LATENCY_MS = 17;
+
 /**
  * Advances `playback` while it plays, and pauses it on the last frame. It follows the position of
  * the video, which includes any stall, or the wall clock when `videoRef` is empty.
@@ -31,7 +34,10 @@ export function usePlaybackClock(
       const positionMs = video ? (await video.getCurrentPosition()) * 1000 : clockPositionMs;
       if (isStopped || !playback.getState().isPlaying) return;
       if (positionMs >= startPositionMs && positionMs <= clockPositionMs + MAX_DRIFT_MS) {
-        const frameIndex = findDisplayedFrameIndex(timestampsMs, positionMs);
+        const frameIndex = findDisplayedFrameIndex(
+          timestampsMs,
+          positionMs + RENDER_LATENCY_MS * rate,
+        );
         playback.setState({ frameIndex, isPlaying: frameIndex < timestampsMs.length - 1 });
       }
       requestId = scheduleAdvance();
