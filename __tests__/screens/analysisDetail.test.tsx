@@ -38,6 +38,17 @@ describe('the player', () => {
     expect(getVideoSeconds()).toBeCloseTo(301.5 / 120, 4);
   });
 
+  test('a failed read of the poses can be retried', async () => {
+    const device = await renderApp(await createDeviceWithClips([buildClip()]));
+    jest
+      .spyOn(await device.openDatabase(), 'execute')
+      .mockRejectedValueOnce(new Error('disk I/O error'));
+    await openNewestClip();
+    await pressControl('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
   test('a step does not re-render the metric cards', async () => {
     await openClip(buildClip());
     const getCardProps = () => screen.getByText('Max trunk tilt').props;

@@ -35,7 +35,7 @@ export function FrameSlider(props: Props): ReactElement {
 
   // Activating at once keeps the enclosing scroll view and the back swipe from taking the drag.
   const drag = Gesture.Pan()
-    .withTestId(label)
+
     .runOnJS(true)
     .minDistance(0)
     .onBegin(handleTouch)
