@@ -2,7 +2,12 @@ import RNFS from 'react-native-fs';
 
 import { fileSystem } from '../../src/adapters/fileSystem';
 
-jest.mock('react-native-fs', () => ({ exists: jest.fn(), readDir: jest.fn(), unlink: jest.fn() }));
+jest.mock('react-native-fs', () => ({
+  appendFile: jest.fn(),
+  exists: jest.fn(),
+  readDir: jest.fn(),
+  unlink: jest.fn(),
+}));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -23,4 +28,11 @@ it('omits directories from a file listing', async () => {
 it('rejects a file that iOS cannot decode as UTF-8', async () => {
   jest.spyOn(globalThis, 'fetch').mockResolvedValue({ text: async () => null });
   await expect(fileSystem.readText('/cache/photo.jpg')).rejects.toThrow('not UTF-8');
+});
+
+it('rejects with the reason of an append that fails on iOS', async () => {
+  const userInfo = { ExceptionReason: 'No space left on device' };
+  const error = Object.assign(new Error('RNFS error 0.'), { userInfo });
+  jest.mocked(RNFS.appendFile).mockRejectedValue(error);
+  await expect(fileSystem.appendText('/cache/export.json', '{')).rejects.toThrow('No space left');
 });

@@ -20,3 +20,11 @@ it('does not commit when the work rejects', async () => {
   await expect(database.transaction(() => Promise.reject(new Error('conflict')))).rejects.toThrow();
   expect(commit).not.toHaveBeenCalled();
 });
+
+it('rejects with the original error when the ROLLBACK fails too', async () => {
+  const failRollback = () => Promise.reject(new Error('no transaction is active'));
+  jest.mocked(open).mockReturnValue({ transaction: work => work({}).catch(failRollback) });
+  const database = await openSqlDatabase();
+  const failWrite = () => Promise.reject(new Error('disk is full'));
+  await expect(database.transaction(failWrite)).rejects.toThrow('disk is full');
+});

@@ -3,6 +3,12 @@ import RNFS from 'react-native-fs';
 import type { FileSystem } from '../platform/FileSystem';
 import { toFileUri } from './fileUri';
 
+/** iOS gives a failed append a generic message, and its cause, such as a full disk, in `userInfo`. */
+function rethrowWithReason(error: Error & { userInfo?: { ExceptionReason?: string } }): never {
+  const reason = error.userInfo?.ExceptionReason;
+  throw reason ? new Error(reason) : error;
+}
+
 export const fileSystem: FileSystem = {
   documentDirectory: RNFS.DocumentDirectoryPath,
   cacheDirectory: RNFS.CachesDirectoryPath,
@@ -32,7 +38,7 @@ export const fileSystem: FileSystem = {
   },
   readBase64: path => RNFS.readFile(path, 'base64'),
   writeBase64: (path, base64) => RNFS.writeFile(path, base64, 'base64'),
-  appendText: (path, text) => RNFS.appendFile(path, text, 'utf8'),
+  appendText: (path, text) => RNFS.appendFile(path, text, 'utf8').catch(rethrowWithReason),
   async appendFile(sourcePath, destinationPath) {
     await RNFS.appendFile(destinationPath, await RNFS.readFile(sourcePath, 'base64'), 'base64');
   },
