@@ -7,6 +7,7 @@ jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() })
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   exists: async () => true,
+  mkdir: jest.fn(),
   readDir: jest.fn(),
   unlink: jest.fn(),
 }));
@@ -40,4 +41,9 @@ it('removes only the copy that Android does not report', async () => {
     'export.json',
   ]);
   expect(jest.mocked(RNFS.unlink).mock.calls).toEqual([['/cache/rn_image_picker_lib_temp_1.mp4']]);
+});
+
+it('restores the temporary directory that iOS reports for a clip that did not load', async () => {
+  await expect(pickVideo({ assets: [{ uri: 'file:///tmp/' }] })).rejects.toThrow('directory');
+  expect(RNFS.mkdir).toHaveBeenCalledWith('/tmp/', undefined);
 });

@@ -29,6 +29,12 @@ export const videoPicker: VideoPicker = {
     const uri = response.assets?.[0]?.uri;
     const path = uri ? toFilePath(uri) : null;
     await removeUnreportedCopies(path);
+    // When iOS cannot load a clip, such as one in iCloud while offline, the library deletes the
+    // app's temporary directory and reports it as the asset. Later picks are copied into it.
+    if (path?.endsWith('/')) {
+      await fileSystem.makeDirectory(path);
+      throw new Error(`launchImageLibrary returned the directory "${path}".`);
+    }
     if (path === null) {
       const cause = response.errorMessage ?? response.errorCode ?? 'the response has no asset URI';
       throw new Error(`launchImageLibrary failed: ${cause}`);
