@@ -16,6 +16,8 @@ import { TabNavigator } from './TabNavigator';
 import { useTheme } from './theme/useTheme';
 
 const Stack = createNativeStackNavigator<StackParamList>();
+// A back swipe from anywhere on the screen, the default from iOS 26, would take drags from the charts.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function StackNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
@@ -26,7 +28,7 @@ function StackNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="GameDetail" component={GameDetailScreen} />
         <Stack.Screen name="Stats" component={StatsScreen} />

@@ -37,7 +37,7 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 }
 
 export async function openTab(name: string) {
-  await pressControl(name, 'tab');
+  await pressControl(name);
   // The tab navigator updates its state once more, on a 32 ms timer after the transition.
   await act(() => new Promise(resolve => setTimeout(resolve, 60)));
 }

@@ -2,10 +2,12 @@ import { useContext, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { FieldErrorRegistryContext } from './fieldErrorRegistry';
+import { useAnnouncement } from './useAnnouncement';
 
 function RegisteredError({ message }: { message: string }): ReactElement {
   const registry = useContext(FieldErrorRegistryContext);
   const viewRef = useRef<View>(null);
+  useAnnouncement(message);
 
   useEffect(() => {
     registry?.add(viewRef);

@@ -1,9 +1,10 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../theme/measures';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './icons/Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { icon: 'info', iconColor: 'primary', background: 'primaryContainer' },
@@ -18,9 +19,7 @@ export function Notice({ tone, title, message, children }: Props): ReactElement 
   const { colors } = useTheme();
   const { icon, iconColor, background } = TONES[tone];
 
-  useEffect(() => {
-    if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
-  }, [tone, message]);
+  useAnnouncement(tone === 'error' ? message : null);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { parseWholeNumber } from '../text/numberInput';
 import { sizes, spacing } from '../theme/measures';
 import { createFieldStyle } from '../theme/surfaces';
@@ -62,6 +62,9 @@ export function Stepper(props: Props): ReactElement {
             onChangeText={handleChangeText}
             inputMode="numeric"
             selectTextOnFocus
+            // On Android, a centred single-line input keeps a drag from scrolling the form.
+            multiline={Platform.OS === 'android'}
+            submitBehavior="blurAndSubmit"
             style={styles.input}
           />
           <Touchable
@@ -105,6 +108,7 @@ const useStyles = createThemedStyles(colors => ({
     minWidth: 0,
     padding: 0,
     textAlign: 'center',
+    textAlignVertical: 'center',
     fontFamily: fonts.bold,
     fontSize: 20,
     // Three digits are wider than the gap between the buttons on a narrow screen.

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { TabParamList } from '../navigationTypes';
 import { radii, spacing } from '../theme/measures';
 import { createThemedStyles } from '../theme/useTheme';
@@ -17,6 +17,9 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Coach: 'chat',
 };
 
+// iOS has no accessibility trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
             style={styles.tab}

@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
+import { useAnnouncement } from '../useAnnouncement';
 import { useBackButton } from '../useBackButton';
 import { useIsKeyboardVisible } from '../useIsKeyboardVisible';
 import { useSheetEntry } from './sheetContexts';
@@ -39,6 +40,7 @@ export function SheetFrame(props: Props): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer || errorMessage);
 
+  useAnnouncement(isActive ? title : null);
   useBackButton(isActive ? onRequestClose : null);
 
   return (
@@ -49,6 +51,7 @@ export function SheetFrame(props: Props): ReactElement {
       onBackdropPress={() => isActive && onRequestClose()}
     >
       <View
+        collapsable={false}
         role="dialog"
         aria-modal={isActive}
         aria-label={title}

@@ -39,7 +39,7 @@ function SheetLayer({ entry, isActive, setEntries }: LayerProps): ReactElement {
     [isActive, isClosing, close, remove],
   );
   return (
-    <View aria-hidden={!isActive} style={StyleSheet.absoluteFill}>
+    <View aria-hidden={!isActive} collapsable={false} style={StyleSheet.absoluteFill}>
       <SheetEntryContext value={context}>{element}</SheetEntryContext>
     </View>
   );

@@ -1,6 +1,13 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { spacing } from '../../theme/measures';
 import { FieldErrorRegistryContext, type FieldErrorRegistry } from '../fieldErrorRegistry';
 
@@ -30,7 +37,8 @@ export function SheetScrollView({ resetKey, onHeightChange, children }: Props): 
 
   /** The keyboard shrinks the viewport, and iOS does not scroll the focused input back into it. */
   function revealFocusedInput(event: LayoutChangeEvent): void {
-    if (!Keyboard.isVisible() || !contentRef.current) return;
+    // iOS resizes the sheet before it reports the keyboard as visible.
+    if (!contentRef.current || (Platform.OS !== 'ios' && !Keyboard.isVisible())) return;
     const viewportHeight = event.nativeEvent.layout.height;
     const input = TextInput.State.currentlyFocusedInput();
     input?.measureLayout(contentRef.current, (_x, y, _width, height) => {

@@ -62,7 +62,8 @@ export const LICENCE_GROUPS: LicenceGroup[] = [
       { name: 'MediaPipe Tasks Vision', copyrightHolder: 'The MediaPipe Authors' },
       { name: 'MediaPipe Pose Landmarker model', copyrightHolder: 'Google' },
     ],
-    notice: 'Licensed under the Apache License, Version 2.0, found at apache.org/licenses/LICENSE-2.0.',
+    notice:
+      'Licensed under the Apache License, Version 2.0, found at apache.org/licenses/LICENSE-2.0.',
   },
   {
     title: 'Fonts',
@@ -71,7 +72,8 @@ export const LICENCE_GROUPS: LicenceGroup[] = [
       { name: 'Caveat', copyrightHolder: 'The Caveat Project Authors' },
       { name: 'Rubik', copyrightHolder: 'The Rubik Project Authors' },
     ],
-    notice: 'This Font Software is licensed under the SIL Open Font License, Version 1.1, found at openfontlicense.org.',
+    notice:
+      'This Font Software is licensed under the SIL Open Font License, Version 1.1, found at openfontlicense.org.',
   },
   {
     title: 'Libraries',

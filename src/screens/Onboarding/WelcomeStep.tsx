@@ -28,7 +28,7 @@ export function WelcomeStep({ onContinue }: { onContinue(): void }): ReactElemen
           <AppText variant="display" role="heading">
             Inningbook
           </AppText>
-          <AppText variant="scriptLarge" color="primary" align="center">
+          <AppText variant="scriptLarge" color="primary" align="center" style={styles.tagline}>
             Your baseball notebook
           </AppText>
         </View>
@@ -57,6 +57,8 @@ const useStyles = createThemedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.primaryContainer },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.gutter },
   brand: { alignItems: 'center', gap: spacing.xs },
+  // The last letter overhangs its box, and a box that fits the text would clip it.
+  tagline: { alignSelf: 'stretch' },
   features: { alignSelf: 'center', maxWidth: '100%', gap: spacing.sm },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   featureText: { flexShrink: 1 },

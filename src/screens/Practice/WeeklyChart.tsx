@@ -44,7 +44,7 @@ function createBar({ weekStart, totalMinutes }: WeeklyTotal, index: number): Bar
 function WeekBreakdown({ week, title }: { week: WeeklyTotal; title: string }): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-live="polite" style={styles.breakdown}>
+    <View aria-live="polite" collapsable={false} style={styles.breakdown}>
       <AppText variant="captionStrong">{title}</AppText>
       {week.drillTotals.length === 0 && (
         <AppText variant="caption" color="textSecondary">

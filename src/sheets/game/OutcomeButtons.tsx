@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { GameDraftAction } from '../../games/gameDraft';
 import { OUTCOMES, type Outcome } from '../../games/outcomes';
 import { radii, sizes, spacing } from '../../theme/measures';
@@ -18,6 +19,8 @@ const ROWS: Outcome[][] = [
 export const OutcomeButtons = memo(function OutcomeButtons(props: Props): ReactElement {
   const { outcomes, dispatch } = props;
   const styles = useStyles();
+  const history = outcomes.join(', ');
+  useAnnouncement(history);
   return (
     <View style={styles.rows}>
       {ROWS.map((row, rowIndex) => (
@@ -43,8 +46,8 @@ export const OutcomeButtons = memo(function OutcomeButtons(props: Props): ReactE
           </AppText>
         ) : (
           <>
-            <AppText variant="script" aria-live="polite" style={styles.historyText}>
-              {outcomes.join(', ')}
+            <AppText variant="script" style={styles.historyText}>
+              {history}
             </AppText>
             <Button variant="text" label="Undo" onPress={() => dispatch({ type: 'undoOutcome' })} />
           </>
