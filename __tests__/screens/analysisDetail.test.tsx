@@ -14,6 +14,7 @@ import {
 } from '../../test/formScreens';
 import { pressControl, renderApp, selectOption } from '../../test/renderApp';
 import { readExportedFrames } from '../../test/svgExport';
+import { launchStore } from '../../test/testDevice';
 
 /** Presses Play, and runs one animation frame 100 ms later with the video, if any, at `videoSeconds`. */
 async function playBriefly(videoSeconds?: number) {
@@ -62,7 +63,7 @@ describe('the player', () => {
     await openClip(buildClip());
     await performAction('Frame', 'decrement');
 
-    expect(screen.getByRole('slider', { name: 'Frame' })).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable', { name: 'Frame' })).toHaveAccessibilityValue({
       text: '75 of 150, 0.03 s before peak',
     });
   });
@@ -210,6 +211,16 @@ describe('the sequence photo', () => {
     expect(readExportedFrames(device.shareSheet.sharedFiles[0].bytes)).toEqual([
       60, 66, 70, 74, 79, 84,
     ]);
+  });
+
+  test('deleting all data removes a shared photo from the cache', async () => {
+    const device = await openClip(buildClip());
+    await openSequenceSheet();
+    await pressControl('Share');
+    await waitFor(() => expect(device.shareSheet.sharedFiles).toHaveLength(1));
+    await (await launchStore(device)).getState().deleteAllData();
+
+    expect(await device.fileSystem.exists(device.shareSheet.sharedFiles[0].path)).toBe(false);
   });
 
   test('the skeleton can be left out', async () => {

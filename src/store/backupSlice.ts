@@ -21,7 +21,7 @@ export function createBackupSlice(context: SliceContext): BackupSlice {
   const importService = createImportService(repositories.notebook, fileSystem);
 
   return {
-    ...createDeletionSlice(context, exportService),
+    ...createDeletionSlice(context),
 
     async exportData() {
       const now = clock.now();

@@ -1,11 +1,11 @@
 import type { Profile } from '../profiles/types';
 import { DEFAULT_PREFERENCES, DEFAULT_SETTINGS } from '../settings/types';
 import { NO_RECORDS } from '../storage/repository';
-import type { ExportService } from '../storage/services/exportService';
+import { removeSharedFiles } from '../storage/sharedFiles';
 import { commitRecordChange } from './commitRecordChange';
 import type { SliceContext } from './types';
 
-/** Both actions also remove the last export file from the cache, since it holds the same records. */
+/** Both actions also remove the last shared file from the cache, since it can hold the same records. */
 export type DeletionSlice = {
   /** Removes the profile with its records and media files. */
   deleteProfile(profile: Profile): Promise<void>;
@@ -13,11 +13,8 @@ export type DeletionSlice = {
   deleteAllData(): Promise<void>;
 };
 
-export function createDeletionSlice(
-  context: SliceContext,
-  exportService: ExportService,
-): DeletionSlice {
-  const { get, repositories } = context;
+export function createDeletionSlice(context: SliceContext): DeletionSlice {
+  const { get, dependencies, repositories } = context;
   return {
     async deleteProfile(profile) {
       const { activeProfile, profiles } = get();
@@ -25,7 +22,7 @@ export function createDeletionSlice(
         activeProfile?.id === profile.id
           ? profiles.find(({ id }) => id !== profile.id)
           : activeProfile;
-      await exportService.removeExportFiles();
+      await removeSharedFiles(dependencies.fileSystem);
       await commitRecordChange(context, {
         profileId: profile.id,
         preferences: { activeProfileId: nextProfile?.id ?? null },
@@ -37,7 +34,7 @@ export function createDeletionSlice(
       // The records go last: until then Settings is still shown, and the user can retry a failure.
       await get().discardAnswer();
       await get().deleteModel();
-      await exportService.removeExportFiles();
+      await removeSharedFiles(dependencies.fileSystem);
       await commitRecordChange(context, {
         preferences: DEFAULT_PREFERENCES,
         write: () =>

@@ -5,6 +5,7 @@ import { getMediaDirectory } from '../storage/mediaDirectory';
 import { pickClip, type PickedClip, type PickResult } from '../storage/services/clipImport';
 import type { MediaService } from '../storage/services/mediaService';
 import { readThumbnailOverlay, type ThumbnailOverlay } from '../storage/services/thumbnailFiles';
+import { prepareSharedPath } from '../storage/sharedFiles';
 import type { SliceContext } from './types';
 
 export type FrameImageRequest = Pick<FrameRequest, 'timeMs' | 'crop' | 'maxDimension'>;
@@ -77,8 +78,7 @@ export function createFormMediaSlice(
 
     async shareSequencePhoto({ kind, createdAt }, pngBase64) {
       const date = toLocalDate(new Date(createdAt));
-      // The receiving app reads the file after the call resolves, so it stays in the cache.
-      const path = `${fileSystem.cacheDirectory}/inningbook-${kind}-${date}.png`;
+      const path = await prepareSharedPath(fileSystem, `inningbook-${kind}-${date}.png`);
       await fileSystem.writeBase64(path, pngBase64);
       await shareSheet.shareFile(path, 'image/png');
     },

@@ -8,7 +8,7 @@ import { savePreferences } from '../storage/preferenceStorage';
 import type { SliceContext } from './types';
 
 /** A closed set, so that no user text can become an event name. */
-export type AnalyticsEvent =
+type AnalyticsEvent =
   | 'game_saved'
   | 'past_season_saved'
   | 'practice_saved'

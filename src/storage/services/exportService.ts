@@ -7,21 +7,18 @@ import {
   type BackupSettings,
 } from '../backup/backupFormat';
 import { serializeBackup } from '../backup/serializeBackup';
+import { prepareSharedPath, removeSharedFiles } from '../sharedFiles';
 import type { NotebookRepository } from '../sql/notebookRepository';
 
-export type ExportService = {
-  /** Resolves with the file's path. It stays until the next export, since a share target reads it late. */
+type ExportService = {
+  /** Resolves with the path of the file, ready to share. */
   writeExportFile(settings: BackupSettings, now: Date): Promise<string>;
-  removeExportFiles(): Promise<void>;
 };
 
 export function createExportService(
   repository: NotebookRepository,
   fileSystem: FileSystem,
 ): ExportService {
-  const getDirectory = (): string => `${fileSystem.cacheDirectory}/exports`;
-  const removeExportFiles = (): Promise<void> => fileSystem.remove(getDirectory());
-
   async function writeFile(path: string, settings: BackupSettings, now: Date): Promise<void> {
     await repository.readSnapshot(snapshot =>
       serializeBackup({ exportedAt: now.toISOString(), settings }, snapshot, text =>
@@ -37,17 +34,14 @@ export function createExportService(
 
   return {
     async writeExportFile(settings, now) {
-      await removeExportFiles();
-      await fileSystem.makeDirectory(getDirectory());
-      const path = `${getDirectory()}/inningbook-${toLocalDate(now)}.json`;
+      const path = await prepareSharedPath(fileSystem, `inningbook-${toLocalDate(now)}.json`);
       try {
         await writeFile(path, settings, now);
         return path;
       } catch (error) {
-        await removeExportFiles();
+        await removeSharedFiles(fileSystem);
         throw error;
       }
     },
-    removeExportFiles,
   };
 }
