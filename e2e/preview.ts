@@ -62,9 +62,12 @@ export async function waitForStableLayout(page: Page) {
 /** Fails on any serious or critical axe-core finding on the phone's screen. */
 export async function expectAccessible(page: Page) {
   await waitForStableLayout(page);
-  const { violations } = await new AxeBuilder({ page }).include('#phone').analyze();
-  const findings = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
-  expect(findings).toEqual([]);
+  async function listFindings() {
+    const { violations } = await new AxeBuilder({ page }).include('#phone').analyze();
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
+  }
+  // A transition that has not ended yet has findings that the finished screen does not.
+  await expect.poll(listFindings, { timeout: 60_000 }).toEqual([]);
 }

@@ -41,7 +41,11 @@ export async function openSequenceSheet() {
 }
 
 /** Performs a screen reader's action on the control with this accessible name. */
-export async function performAction(name: string | RegExp, actionName: string, role = 'slider') {
+export async function performAction(
+  name: string | RegExp,
+  actionName: string,
+  role = 'adjustable',
+) {
   const control = screen.getByRole(role, { name });
   await act(async () => fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }));
 }

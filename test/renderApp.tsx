@@ -15,7 +15,9 @@ export async function renderApp(device) {
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>,
   );
-  await waitFor(() => expect(screen.queryByLabelText('Opening your notebook')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Opening your notebook')).not.toBeOnTheScreen(),
+  );
   await act(async () => {});
   return device;
 }

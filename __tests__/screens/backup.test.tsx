@@ -40,7 +40,7 @@ test('a dismissed share sheet shows no success', async () => {
   await pressControl('Export data');
 
   expect(device.shareSheet.sharedFiles).toHaveLength(1);
-  expect(screen.queryByText('Backup exported')).toBeNull();
+  expect(screen.queryByText('Backup exported')).not.toBeOnTheScreen();
   expect(screen.getByText('No export yet')).toBeOnTheScreen();
 });
 
@@ -84,7 +84,7 @@ test('replacing shows the players of the file', async () => {
   await pressControl('Replace my data');
 
   expect(await screen.findByRole('button', { name: 'Edit Babe' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Edit Riley' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Edit Riley' })).not.toBeOnTheScreen();
 });
 
 test('a failed import keeps the preview open with the reason', async () => {
@@ -116,7 +116,7 @@ test('a cancelled pick opens no sheet', async () => {
   await openSettings();
   await pressControl('Import data');
 
-  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
 });
 
 test('a backup restored from the welcome step opens Home with its totals', async () => {

@@ -75,7 +75,7 @@ test('repeating is not offered over entered items', async () => {
   await openNewSession({ practiceSessions: [buildSession()] });
   enterText('Note', 'New grip');
 
-  expect(screen.queryByRole('button', { name: 'Repeat last session' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Repeat last session' })).not.toBeOnTheScreen();
 });
 
 test.each(['0', '601', '', 'ten'])('minutes "%s" block the save', async text => {

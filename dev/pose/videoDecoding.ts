@@ -6,10 +6,9 @@ import {
   Input,
   type InputVideoTrack,
 } from 'mediabunny';
+import { FULL_FRAME } from '../../src/analysis/cropCoordinates';
 import { findMaximum } from '../../src/analysis/timeSeries';
-import type { CropRectangle, FrameRequest, VideoInfo } from '../../src/platform/VideoDecoder';
-
-export const FULL_FRAME: CropRectangle = { x: 0, y: 0, width: 1, height: 1 };
+import type { FrameRequest, VideoInfo } from '../../src/platform/VideoDecoder';
 
 const JPEG_QUALITY = 0.88;
 

@@ -1,14 +1,10 @@
-import NativeVideoPose, { FULL_FRAME } from '../../modules/video-pose/src/NativeVideoPose';
+import NativeVideoPose from '../../modules/video-pose/src/NativeVideoPose';
+import { FULL_FRAME, toFrameCoordinates } from '../analysis/cropCoordinates';
 import { selectFrameTimestamps } from '../analysis/frameSelection';
-import type { Landmark, PoseEstimator } from '../platform/PoseEstimator';
-import type { CropRectangle } from '../platform/VideoDecoder';
+import type { PoseEstimator } from '../platform/PoseEstimator';
 import { videoDecoder } from './videoDecoder';
 
 let lastJobId = 0;
-
-function toFrameCoordinates({ x, y, score }: Landmark, crop: CropRectangle): Landmark {
-  return { x: crop.x + x * crop.width, y: crop.y + y * crop.height, score };
-}
 
 export const poseEstimator: PoseEstimator = {
   async run(video, onProgress, signal) {

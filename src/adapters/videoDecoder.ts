@@ -1,4 +1,5 @@
-import NativeVideoPose, { FULL_FRAME } from '../../modules/video-pose/src/NativeVideoPose';
+import NativeVideoPose from '../../modules/video-pose/src/NativeVideoPose';
+import { FULL_FRAME } from '../analysis/cropCoordinates';
 import type { VideoDecoder } from '../platform/VideoDecoder';
 
 export const videoDecoder: VideoDecoder = {

@@ -1,5 +1,6 @@
 import type { UnitSystem } from '../settings/types';
 import { convertSpeed, SPEED_UNIT_LABELS } from '../settings/units';
+import { UNDEFINED_STAT } from '../stats/ratio';
 import type { AnalysisKind, FormMetrics } from './types';
 
 export type MetricKey = Exclude<keyof FormMetrics, 'peakFrame'>;
@@ -32,7 +33,7 @@ export function formatDisplayValue(
   key: MetricKey,
   units: UnitSystem,
 ): string {
-  if (displayValue === null) return '—';
+  if (displayValue === null) return UNDEFINED_STAT;
   return key === 'swingSpeedKmh'
     ? `${displayValue} ${SPEED_UNIT_LABELS[units]}`
     : `${displayValue}°`;

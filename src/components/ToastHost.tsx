@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { Icon } from './icons/Icon';
 import type { ToastType } from './toast';
 
+/** Keeps a toast above the tab bar and above a sheet's footer. */
+const BOTTOM_BAR_CLEARANCE = 84;
+
 const LOOKS = {
   success: { icon: 'check', iconColor: 'primary', background: 'primaryContainer' },
   info: { icon: 'info', iconColor: 'info', background: 'surface' },
@@ -39,8 +42,15 @@ function renderToast(parameters: ToastConfigParams<unknown>): ReactElement | nul
 const TOAST_CONFIG = Object.fromEntries(Object.keys(LOOKS).map(type => [type, renderToast]));
 
 export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + spacing.sm} swipeable={false} />;
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_BAR_CLEARANCE}
+      swipeable={false}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({

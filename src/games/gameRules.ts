@@ -14,8 +14,8 @@ import type { BattingField, Game, PitchingField } from './types';
 
 export const MAX_GAME_COUNT = 99;
 export const MAX_PITCH_COUNT = 299;
-export const MAX_OPPONENT_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_OPPONENT_LENGTH = 40;
+const MAX_NOTE_LENGTH = 2000;
 export const NO_LINE_MESSAGE = 'Add a batting line or a pitching line.';
 
 export type GameInput = RecordInput<Game>;

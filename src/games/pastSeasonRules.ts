@@ -18,7 +18,7 @@ import {
   type PitchingTotals,
 } from './types';
 
-export const MAX_SEASON_COUNT = 9999;
+const MAX_SEASON_COUNT = 9999;
 const MAX_SEASON_GAME_COUNT = 999;
 const MAX_YEAR = 9999;
 

@@ -5,7 +5,7 @@ import type { FieldErrors } from '../text/fieldErrors';
 import { countCharacters, joinDetails } from '../text/textFormat';
 import type { BattingHand, PlayerRole, ProfileInput } from './types';
 
-export const MAX_NAME_LENGTH = 30;
+const MAX_NAME_LENGTH = 30;
 export const MIN_HEIGHT_CM = 100;
 export const MAX_HEIGHT_CM = 220;
 

@@ -1,27 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../store/useAppStore';
-import { radii, spacing } from '../../theme/measures';
-import { createThemedStyles } from '../../theme/useTheme';
+import { spacing } from '../../theme/measures';
 import { AppText } from '../AppText';
+import { ProgressBar } from '../ProgressBar';
 
 /** The only subscriber to the percentage, so that progress re-renders nothing else. */
 export function AnalysisProgressBar({ analysisId }: { analysisId: string }): ReactElement {
-  const styles = useStyles();
   const percent = useAppStore(state => state.analysisProgress[analysisId] ?? 0);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Analysis progress"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.row}
-    >
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
+    <View style={styles.row}>
+      <ProgressBar label="Analysis progress" percent={percent} style={styles.bar} />
       <AppText variant="captionStrong" align="right" style={styles.percent}>
         {percent}%
       </AppText>
@@ -29,15 +18,8 @@ export function AnalysisProgressBar({ analysisId }: { analysisId: string }): Rea
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  track: {
-    flex: 1,
-    height: 8,
-    overflow: 'hidden',
-    borderRadius: radii.round,
-    backgroundColor: colors.border,
-  },
-  fill: { height: '100%', borderRadius: radii.round, backgroundColor: colors.primary },
+  bar: { flex: 1 },
   percent: { minWidth: 36, fontVariant: ['tabular-nums'] },
-}));
+});

@@ -4,7 +4,12 @@ import Svg, { Path } from 'react-native-svg';
 import Video, { type VideoRef } from 'react-native-video';
 import { useStore } from 'zustand';
 import { getFrameTime, getPosesAroundPeak, type ClipTimeline } from '../../analysis/clipTimeline';
-import { fitFrameToPlayer, projectPoint, type Size } from '../../analysis/playerLayout';
+import {
+  fitFrameToPlayer,
+  fitWholeFrame,
+  projectPoint,
+  type Size,
+} from '../../analysis/playerLayout';
 import { getPoseAtTime } from '../../analysis/poseInterpolation';
 import { sliceByTime } from '../../analysis/timeSeries';
 import { radii } from '../../theme/measures';
@@ -22,6 +27,8 @@ type Props = PropsWithChildren<{
   playback: Playback;
   size: Size;
   isOverlayVisible: boolean;
+  /** Shows the whole frame instead of the player. */
+  isZoomDisabled?: boolean;
 }>;
 
 /** In ms of real time. */
@@ -32,7 +39,7 @@ const ZOOM_WINDOW = { beforeMs: 1200, afterMs: 600 };
 
 /** The video, zoomed to the player, under the skeleton and the wrist's trail. */
 export function ClipStage(props: Props): ReactElement {
-  const { timeline, videoUri, playback, size, isOverlayVisible, children } = props;
+  const { timeline, videoUri, playback, size, isOverlayVisible, isZoomDisabled, children } = props;
   const { width, height } = size;
   const videoRef = useRef<VideoRef>(null);
   const isPlaying = useStore(playback, state => state.isPlaying);
@@ -46,14 +53,12 @@ export function ClipStage(props: Props): ReactElement {
   usePlaybackClock(playback, timeline.timestampsMs, videoRef);
 
   const source = useMemo(() => (videoUri === null ? null : { uri: videoUri }), [videoUri]);
-  const frameBounds = useMemo(
-    () =>
-      fitFrameToPlayer(getPosesAroundPeak(timeline, ZOOM_WINDOW), timeline.videoSize, {
-        width,
-        height,
-      }),
-    [timeline, width, height],
-  );
+  const frameBounds = useMemo(() => {
+    const stageSize = { width, height };
+    if (isZoomDisabled) return fitWholeFrame(timeline.videoSize, stageSize);
+    const poses = getPosesAroundPeak(timeline, ZOOM_WINDOW);
+    return fitFrameToPlayer(poses, timeline.videoSize, stageSize);
+  }, [timeline, width, height, isZoomDisabled]);
   const hasVideo = source !== null && !hasVideoError;
   const timeMs = getFrameTime(timeline, displayedIndex);
   const landmarks = isOverlayVisible || !hasVideo ? getPoseAtTime(timeline.poses, timeMs) : null;

@@ -35,7 +35,6 @@ export function FrameSlider(props: Props): ReactElement {
 
   // Activating at once keeps the enclosing scroll view and the back swipe from taking the drag.
   const drag = Gesture.Pan()
-
     .runOnJS(true)
     .minDistance(0)
     .onBegin(handleTouch)
@@ -45,7 +44,8 @@ export function FrameSlider(props: Props): ReactElement {
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        // iOS has no accessibility trait for role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={1}
         aria-valuemax={frameCount}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
@@ -71,7 +71,8 @@ export function ComparisonPlayer({ clip, otherClip }: Props): ReactElement {
     width: (useContentWidth() - spacing.sm) / 2,
     height: Math.round(useSafeAreaFrame().height * STAGE_HEIGHT_FRACTION),
   };
-  const stageProps = { size, isOverlayVisible };
+  // Android draws each video on a surface that its stage cannot clip, so two zoomed ones would overlap.
+  const stageProps = { size, isOverlayVisible, isZoomDisabled: Platform.OS === 'android' };
   const hasVideo = clip.videoUri !== null || otherClip.videoUri !== null;
   const jumpToPeak = () => playback.getState().seekToFrame(getPeakFrameIndex(timeline));
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DownloadStatus } from '../../coach/downloadStatus';
 import { describeDownloadFailure, formatByteSize, formatTimeLeft } from '../../coach/downloadText';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppStore } from '../../store/useAppStore';
-import { radii, spacing } from '../../theme/measures';
-import { createThemedStyles } from '../../theme/useTheme';
+import { spacing } from '../../theme/measures';
 
 function describePhase(status: DownloadStatus): { title: string; detail: string } {
   switch (status.phase) {
@@ -29,7 +29,6 @@ function describePhase(status: DownloadStatus): { title: string; detail: string 
 
 /** The only component that renders again on each progress write. */
 export function DownloadProgress(): ReactElement {
-  const styles = useStyles();
   const status = useAppStore(state => state.downloadStatus);
   const hasFailed = useAppStore(state => state.settings.modelState === 'error');
   const bytesDone = useAppStore(state => state.settings.modelBytesDone);
@@ -44,17 +43,7 @@ export function DownloadProgress(): ReactElement {
           {percent}%
         </AppText>
       </SectionHeader>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Coach download"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label="Coach download" percent={percent} />
       <View style={styles.details}>
         <AppText variant="caption" color="textSecondary">
           {formatByteSize(bytesDone)} of {formatByteSize(sizeBytes)}
@@ -75,18 +64,11 @@ export function DownloadProgress(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  track: {
-    height: 10,
-    borderRadius: radii.round,
-    overflow: 'hidden',
-    backgroundColor: colors.border,
-  },
-  fill: { height: '100%', borderRadius: radii.round, backgroundColor: colors.primary },
+const styles = StyleSheet.create({
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-}));
+});

@@ -40,6 +40,8 @@ export function SequenceCell({
       )}
       {uri && (
         <Image
+          // iOS releases a replaced image only when its view is recycled.
+          key={uri}
           testID="sequence-image"
           {...projectCrop(getVisibleCrop(frameBounds, CELL_SIZE), frameBounds)}
           href={uri}
