@@ -42,6 +42,10 @@ const layerConfigs = LAYERS.slice(1).map((layer, index) => {
   return { files: layer.map(name => `src/${name}/**`), rules: restrictImports(...patterns) };
 });
 
+const returnTypeRules = {
+  '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+};
+
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
 export default defineConfig(
@@ -69,7 +73,7 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       ...restrictImports(toolingImports, adapterImports),
-      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      ...returnTypeRules,
       '@typescript-eslint/no-floating-promises': 'error',
       'no-restricted-globals': [
         'error',
@@ -88,5 +92,5 @@ export default defineConfig(
     },
   },
   layerConfigs,
-  { files: ['dev/**'], rules: restrictImports(adapterImports) },
+  { files: ['dev/**'], rules: { ...restrictImports(adapterImports), ...returnTypeRules } },
 );

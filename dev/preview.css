@@ -42,6 +42,7 @@ body {
   width: 100vw;
   height: 100vh;
   overflow: clip;
+  user-select: none;
 }
 #phone * {
   scrollbar-width: none;
@@ -59,6 +60,11 @@ body {
 @media (min-width: 720px) {
   #root {
     padding: 24px;
+  }
+  #panel {
+    box-sizing: border-box;
+    max-height: max(568px, 100vh - 48px);
+    overflow-y: auto;
   }
   #phone {
     width: 390px;

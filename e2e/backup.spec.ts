@@ -1,4 +1,4 @@
-import { downloadExport, pickFile } from './backupFiles';
+import { downloadExport, pickBackupFile } from './backupFiles';
 import { expect, test } from './fixtures';
 import { expectAccessible, getControl, loadSampleCareer, pressControl } from './preview';
 
@@ -16,7 +16,7 @@ test('a career survives export, deleting all data and a restore', async ({ page 
   await pressControl(page, 'Delete all data');
   await pressControl(page, 'Delete everything');
 
-  await pickFile(page, 'Restore from a backup', backup);
+  await pickBackupFile(page, 'Restore from a backup', backup);
   await expect(getControl(page, 'Replace my data')).toBeVisible();
   await expectAccessible(page);
   await pressControl(page, 'Replace my data');

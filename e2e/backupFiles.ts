@@ -12,7 +12,7 @@ export async function downloadExport(page: Page) {
 }
 
 /** Presses the button that opens the file picker, and picks a file with this name and text. */
-export async function pickFile(page: Page, buttonName: string, { name, text }) {
+export async function pickBackupFile(page: Page, buttonName: string, { name, text }) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressControl(page, buttonName),

@@ -9,10 +9,9 @@ import {
   pressControl,
 } from './preview';
 
-test('the download resumes after a reload, and the coach then answers offline', async ({
-  page,
-}) => {
-  await loadSampleCareer(page);
+test.beforeEach(({ page }) => loadSampleCareer(page));
+
+test('a download that waits offline resumes after a reload', async ({ page }) => {
   await clickPanelControl(page, 'Offline');
   await startModelDownload(page);
   await expect(getPhoneText(page, 'No connection')).toBeVisible();
@@ -23,6 +22,12 @@ test('the download resumes after a reload, and the coach then answers offline', 
   await clickPanelControl(page, 'Offline');
   await waitForCoach(page);
 
+  await expect(getControl(page, 'What should I practise?')).toBeVisible();
+});
+
+test('the coach answers offline from the records that it shows', async ({ page }) => {
+  await startModelDownload(page);
+  await waitForCoach(page);
   await clickPanelControl(page, 'Offline');
   await pressControl(page, 'What should I practise?');
   await expect(getControl(page, 'What the coach saw')).toBeVisible();

@@ -21,7 +21,7 @@ export async function pickSampleClip(page: Page, kind = 'swing') {
 }
 
 /** `file` is a path, or a name with a MIME type and a buffer. */
-export async function pickFile(page: Page, file) {
+export async function pickVideoFile(page: Page, file) {
   const fileChooser = page.waitForEvent('filechooser');
   await openPicker(page, 'Choose a video file');
   await (await fileChooser).setFiles(file);

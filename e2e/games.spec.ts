@@ -80,12 +80,19 @@ test('a double click on Save stores one game', async ({ page }) => {
   await expect(getControl(page, /1-for-1/)).toHaveCount(1);
 });
 
+test('a double click on a button leaves its sheet open', async ({ page }) => {
+  await getControl(page, 'Add your first game').dblclick({ delay: 40 });
+  await waitForStableLayout(page);
+
+  await expect(getControl(page, 'New game', 'dialog')).toBeVisible();
+});
+
 test('a click on the backdrop closes a sheet', async ({ page }) => {
   await pressControl(page, 'Riley, switch player');
   await waitForStableLayout(page);
-  await page.mouse.click(195, 100);
+  await page.getByTestId('sheet-backdrop').click({ position: { x: 195, y: 100 } });
 
-  await waitForSheetsToClose(page);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a save on a full disk can be retried with the same entries', async ({ page }) => {

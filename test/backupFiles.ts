@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { parseBackup } from '../src/storage/backup/parseBackup';
 import { loadPreferences } from '../src/storage/preferenceStorage';
 import { buildAnalysis, buildProfile, PROFILE_ID } from './builders';
+import { loadNotebook } from './testDevice';
 
 export function buildTrack(frameCount = 3) {
   const frameTimestampsMs = Array.from({ length: frameCount }, (_, index) => index * 40);
@@ -82,7 +83,7 @@ export function listFileNamesUnder(directory: string) {
 /** Everything that the device stores, read without the app's store. */
 export async function readStoredState(device) {
   return {
-    ...(await device.repositories.notebook.loadAll()),
+    ...(await loadNotebook(device)),
     poseTracks: await device.database.query('SELECT * FROM poseTracks ORDER BY analysisId'),
     settings: await device.repositories.settings.load(),
     preferences: await loadPreferences(device.keyValueStore),

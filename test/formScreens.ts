@@ -8,7 +8,7 @@ export async function pickClip() {
   await pressControl('Add a clip');
 }
 
-export async function analyseClip() {
+export async function analyzeClip() {
   await pickClip();
   await pressControl('Analyse swing');
 }

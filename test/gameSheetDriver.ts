@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { enterText, pressControl } from './renderApp';
+import { loadNotebook } from './testDevice';
 
 export const openGameSheet = () => pressControl(/^Add (your first )?game$/);
 
@@ -21,5 +22,5 @@ export function expectStats(valuesByAbbreviation) {
 }
 
 export async function loadStoredGames(device) {
-  return (await device.repositories.notebook.loadAll()).games;
+  return (await loadNotebook(device)).games;
 }

@@ -16,7 +16,7 @@ import {
 } from './builders';
 
 const PROFILE_IDS = ['first', 'second'];
-const TRICKY_TEXTS = [
+const EDGE_CASE_STRINGS = [
   '',
   '大谷 ⚾ 🧢',
   'José',
@@ -27,7 +27,7 @@ const TRICKY_TEXTS = [
 ];
 
 const generateText = (maxLength: number) =>
-  fc.oneof(fc.constantFrom(...TRICKY_TEXTS), fc.string({ maxLength }));
+  fc.oneof(fc.constantFrom(...EDGE_CASE_STRINGS), fc.string({ maxLength }));
 const generateCount = (min: number, max: number) => fc.integer({ min, max });
 const generateRecords = (fields, build) =>
   fc.array(fc.record({ profileId: fc.constantFrom(...PROFILE_IDS), ...fields }).map(build), {

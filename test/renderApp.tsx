@@ -6,6 +6,9 @@ import { createDevice } from './testDevice';
 const FRAME = { x: 0, y: 0, width: 390, height: 844 };
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
+/** The tab navigator and the virtualised lists update their state once more, on timers of up to 50 ms. */
+const waitForDeferredUpdates = () => act(() => new Promise(resolve => setTimeout(resolve, 60)));
+
 /** Renders the whole app on `device` and waits for the launch to end. */
 export async function renderApp(device) {
   render(
@@ -18,7 +21,7 @@ export async function renderApp(device) {
   await waitFor(() =>
     expect(screen.queryByLabelText('Opening your notebook')).not.toBeOnTheScreen(),
   );
-  await act(async () => {});
+  await waitForDeferredUpdates();
   return device;
 }
 
@@ -40,8 +43,7 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function openTab(name: string) {
   await pressControl(name);
-  // The tab navigator updates its state once more, on a 32 ms timer after the transition.
-  await act(() => new Promise(resolve => setTimeout(resolve, 60)));
+  await waitForDeferredUpdates();
 }
 
 export const selectOption = (name: string | RegExp) => pressControl(name, 'radio');

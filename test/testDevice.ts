@@ -95,3 +95,8 @@ export async function launchStore(device) {
   await store.getState().launch();
   return store;
 }
+
+/** Reads the stored records of every profile. */
+export function loadNotebook({ repositories }) {
+  return repositories.notebook.readSnapshot(async ({ notebook }) => notebook);
+}

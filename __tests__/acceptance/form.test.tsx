@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildVideoInfo } from '../../test/fakeVideoDecoder';
 import { buildClip } from '../../test/formBuilders';
 import {
-  analyseClip,
+  analyzeClip,
   getSkeletonPath,
   getVideoSeconds,
   openClip,
@@ -23,7 +23,7 @@ test('check 7: a 20 s video is rejected with a length message', async () => {
 
 test('check 8: a 5 s swing is analysed, with an overlay, frame steps and three metrics', async () => {
   const device = await renderAppWith();
-  await analyseClip();
+  await analyzeClip();
 
   expect(await screen.findByText('Frame 76 of 150 · peak speed')).toBeOnTheScreen();
   expect(await device.database.query('SELECT status FROM formAnalyses')).toEqual([

@@ -60,3 +60,35 @@ test('an export that an import would refuse for its size is not shared', async (
   expect(device.shareSheet.sharedFiles).toEqual([]);
   expect(listFileNamesUnder(device.fileSystem.cacheDirectory)).toEqual([]);
 });
+
+describe('an export that was just shared', () => {
+  async function exportAndDeleteAll() {
+    const device = await createDevice();
+    const store = await launchStore(device);
+    await store.getState().exportData();
+    await store.getState().deleteAllData();
+    return device;
+  }
+
+  test('outlives the deletion of all data, since the receiving app may still read it', async () => {
+    const device = await exportAndDeleteAll();
+
+    expect(listFileNamesUnder(device.fileSystem.cacheDirectory)).toHaveLength(1);
+  });
+
+  test('is removed at the launch after that deletion', async () => {
+    const device = await exportAndDeleteAll();
+    await launchStore(device);
+    await new Promise(setImmediate);
+
+    expect(listFileNamesUnder(device.fileSystem.cacheDirectory)).toEqual([]);
+  });
+});
+
+test('a shared export is a success even if its date cannot be stored', async () => {
+  const device = await createDevice();
+  const store = await launchStore(device);
+  device.database.simulateFullDisk();
+
+  expect(await store.getState().exportData()).toBe('shared');
+});

@@ -19,7 +19,7 @@ function getProblem(text: string) {
   try {
     parseBackup(text);
   } catch (error) {
-    return error.problem;
+    return error.detail;
   }
   throw new Error('parseBackup accepted the text.');
 }

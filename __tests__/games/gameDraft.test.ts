@@ -99,6 +99,15 @@ test('raising ER above R raises R', () => {
   expect(applyActions(setPitching('er', 5)).pitching.r).toBe(5);
 });
 
+test('correcting a typed ER takes back the rise of R', () => {
+  const actions = [2, 22, 2].map(value => ({ ...setPitching('er', value), isTyped: true }));
+  expect(applyActions(...actions).pitching.r).toBe(2);
+});
+
+test('stepping ER down leaves R alone', () => {
+  expect(applyActions(setPitching('er', 1), setPitching('er', 0)).pitching.r).toBe(1);
+});
+
 test('lowering R below ER leaves ER alone', () => {
   expect(applyActions(setPitching('er', 5), setPitching('r', 2)).pitching.er).toBe(5);
 });

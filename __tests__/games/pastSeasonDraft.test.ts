@@ -33,19 +33,25 @@ test('blank runs allowed equal the earned runs', () => {
 test.each([
   ['H above AB', { 'batting.ab': '4', 'batting.h': '5' }, 'batting.h'],
   ['a count that is not a number', { 'batting.rbi': '1o' }, 'batting.rbi'],
-  ['a future year', { year: '2027', 'batting.ab': '4' }, 'year'],
-  ['a two-digit year', { year: '19', 'batting.ab': '4' }, 'year'],
-  ['no games', { gameCount: '', 'batting.ab': '4' }, 'gameCount'],
+  ['a future year', { year: '2027', 'batting.r': '4' }, 'year'],
+  ['a two-digit year', { year: '19', 'batting.r': '4' }, 'year'],
+  ['no games', { gameCount: '', 'batting.r': '4' }, 'gameCount'],
+  ['at-bats without hits', { 'batting.ab': '4' }, 'batting.h'],
   ['no line', {}, 'lines'],
   ['more decisions than games pitched', { 'pitching.wins': '21' }, 'pitching.appearances'],
   ['more games pitched than played', { 'pitching.appearances': '21' }, 'pitching.appearances'],
   [
     'a two-way season without games pitched',
-    { 'batting.ab': '4', 'pitching.outs': '3' },
+    { 'batting.r': '4', 'pitching.so': '3' },
     'pitching.appearances',
   ],
 ])('%s blocks on its field', (_name, fields, field) => {
   expect(Object.keys(parseDraft(fields).errors)).toEqual([field]);
+});
+
+test('innings need the counts that the pitching rates are made of', () => {
+  const { errors } = parseDraft({ 'pitching.outs': '10.1', 'pitching.er': '0' });
+  expect(Object.keys(errors)).toEqual(['pitching.h', 'pitching.bb', 'pitching.so']);
 });
 
 test('opening a season and saving it changes nothing', () => {

@@ -8,6 +8,7 @@ import {
 } from '../../test/builders';
 import { enterCounts, expectStats, openGameSheet, pressOutcomes } from '../../test/gameSheetDriver';
 import { enterText, openTab, pressControl, relaunchApp, renderAppWith } from '../../test/renderApp';
+import { loadNotebook } from '../../test/testDevice';
 
 describe('past seasons', () => {
   test('typed totals count in the career stats after a relaunch', async () => {
@@ -16,6 +17,7 @@ describe('past seasons', () => {
     await pressControl('Add season totals');
     enterCounts({ Year: 2019, 'Games played': 20, 'At-bats': 56, Hits: 20 });
     enterCounts({ 'Games pitched': 8, 'Innings pitched': '42.2', 'Earned runs': 16 });
+    enterCounts({ 'Hits allowed': 40, 'Walks allowed': 12, 'Strikeouts pitched': 41 });
     await pressControl('Save season');
     await relaunchApp(device);
 
@@ -46,7 +48,7 @@ describe('past seasons', () => {
     await pressControl('Delete season');
     await pressControl('Delete totals');
 
-    expect((await device.repositories.notebook.loadAll()).pastSeasons).toEqual([]);
+    expect((await loadNotebook(device)).pastSeasons).toEqual([]);
   });
 });
 

@@ -3,7 +3,7 @@ import { buildAnalysis, buildProfile } from '../../test/builders';
 import { buildVideoInfo } from '../../test/fakeVideoDecoder';
 import { buildClip, createDeviceWithClips, listMediaFiles } from '../../test/formBuilders';
 import {
-  analyseClip,
+  analyzeClip,
   getStagePart,
   openClip,
   openNewestClip,
@@ -18,10 +18,11 @@ import {
   renderAppWith,
   selectOption,
 } from '../../test/renderApp';
+import { loadNotebook } from '../../test/testDevice';
 
 const LOW_FRAME_RATE = 'Low frame rate may reduce accuracy';
 const waitForResult = () => screen.findByRole('button', { name: 'Sequence photo' });
-const loadRow = async device => (await device.repositories.notebook.loadAll()).formAnalyses[0];
+const loadRow = async device => (await loadNotebook(device)).formAnalyses[0];
 
 describe('the list', () => {
   test('the empty state says how to film', async () => {
@@ -123,7 +124,7 @@ describe('adding a clip', () => {
   test('a 30 fps clip shows the low frame rate notice', async () => {
     const device = await renderAppWith();
     device.poseEstimator.pause();
-    await analyseClip();
+    await analyzeClip();
 
     expect(await screen.findByText(LOW_FRAME_RATE)).toBeOnTheScreen();
   });
@@ -155,7 +156,7 @@ describe('progress and failure', () => {
   test('a cancelled analysis can be retried', async () => {
     const device = await renderAppWith();
     device.poseEstimator.pause();
-    await analyseClip();
+    await analyzeClip();
     await screen.findByText('50%');
     await pressControl('Cancel');
     device.poseEstimator.resume();
@@ -167,7 +168,7 @@ describe('progress and failure', () => {
   test('a clip with under 60% valid frames fails with the filming advice', async () => {
     const device = await renderAppWith();
     device.poseEstimator.setClip({ validFraction: 0.55 });
-    await analyseClip();
+    await analyzeClip();
 
     expect(
       await screen.findByText('Body not clearly visible; film the full body from the side'),
@@ -177,7 +178,7 @@ describe('progress and failure', () => {
   test('a result that cannot be written shows as stopped', async () => {
     const device = await renderAppWith();
     device.poseEstimator.pause();
-    await analyseClip();
+    await analyzeClip();
     await screen.findByText('50%');
     device.database.simulateFullDisk();
     await act(async () => device.poseEstimator.resume());
@@ -205,7 +206,7 @@ describe('progress and failure', () => {
 describe('storage', () => {
   test('a video plays after the app container has moved', async () => {
     const device = await renderAppWith();
-    await analyseClip();
+    await analyzeClip();
     await waitForResult();
     const { fileSystem } = device;
     const movedDirectory = `${fileSystem.documentDirectory}-moved`;
@@ -224,7 +225,7 @@ describe('storage', () => {
     const clip = { durationMs: 15_000, frameRate: 240 };
     device.videoDecoder.setVideoInfo(buildVideoInfo(clip));
     device.poseEstimator.setClip(clip);
-    await analyseClip();
+    await analyzeClip();
     await waitForResult();
 
     const execute = jest.spyOn(await device.openDatabase(), 'execute');

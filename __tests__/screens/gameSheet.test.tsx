@@ -47,7 +47,9 @@ test('typed text that is not a whole number blocks the save', async () => {
   enterText('Whole innings', '6.2');
   await pressControl('Save game');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Enter 0 to 99 whole innings.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Enter whole innings. For 6.2, enter 6 here and 2 outs.',
+  );
 });
 
 test('the footer shows what the line does to the season average', async () => {

@@ -50,6 +50,17 @@ test('the box score shows an edit at once', async () => {
   expectStats({ H: '3', AB: '4' });
 });
 
+test('erasing both scores leaves the game without a score', async () => {
+  const device = await renderAppWith({ games: [buildGame()] });
+  await pressControl(/Harbor Owls/);
+  await pressControl('Edit game');
+  enterText('Our score', '');
+  enterText('Their score', '');
+  await pressControl('Save game');
+
+  expect(await loadStoredGames(device)).toMatchObject([{ teamScore: null, oppScore: null }]);
+});
+
 test('a game is deleted after confirmation', async () => {
   const device = await renderAppWith({ games: [buildGame()] });
   await pressControl(/Harbor Owls/);

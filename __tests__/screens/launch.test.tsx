@@ -8,7 +8,7 @@ test('a database that fails to open can be retried, with its records intact', as
   const device = await createDevice({ games: [buildGame()] });
   device.database.openError = new Error('unable to open database file');
   await renderApp(device);
-  expect(screen.getByText(/Nothing has been deleted/)).toBeOnTheScreen();
+  expect(screen.getByText(/Its records are still on this phone/)).toBeOnTheScreen();
 
   device.database.openError = null;
   await pressControl('Try again');

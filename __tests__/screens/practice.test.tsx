@@ -8,12 +8,12 @@ import {
   renderAppWith,
   selectOption,
 } from '../../test/renderApp';
+import { loadNotebook } from '../../test/testDevice';
 
 const TEE = { type: 'tee', minutes: 20, reps: 50, note: 'Hands inside' };
 const RUNNING = { type: 'running', minutes: 15, reps: null, note: '' };
 
-const loadSessions = async device =>
-  (await device.repositories.notebook.loadAll()).practiceSessions;
+const loadSessions = async device => (await loadNotebook(device)).practiceSessions;
 
 async function openNewSession(options = {}) {
   const device = await renderAppWith(options);

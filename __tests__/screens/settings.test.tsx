@@ -128,6 +128,7 @@ test('deleting all data returns to the state of a fresh install', async () => {
     }).then(installModel),
   );
   await pressControl('Export data');
+  device.clock.setTime('2026-09-27T11:00:00');
   await pressControl('Delete all data');
   await pressControl('Delete everything');
   await screen.findByText('All data deleted');

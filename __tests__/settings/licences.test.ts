@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { dependencies } from '../../package.json';
-import { LICENCE_GROUPS, MIT_LIBRARIES } from '../../src/screens/About/licences';
+import { LICENSE_GROUPS, MIT_LIBRARIES } from '../../src/screens/About/licenses';
 
 const ROOT_DIRECTORY = join(__dirname, '../..');
 const BUNDLED_NATIVE_LIBRARIES = ['Hermes', 'llama.cpp'];
@@ -24,7 +24,7 @@ test.each(packageNames)('%s is under the MIT licence', name => {
 
 test('the fonts listed are the bundled font families', () => {
   const fileNames = fs.readdirSync(join(ROOT_DIRECTORY, 'assets/fonts'));
-  const { works } = LICENCE_GROUPS.find(({ title }) => title === 'Fonts');
+  const { works } = LICENSE_GROUPS.find(({ title }) => title === 'Fonts');
 
   expect(new Set(works.map(({ name }) => name))).toEqual(
     new Set(fileNames.map(name => name.split('-')[0])),

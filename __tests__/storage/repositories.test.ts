@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { compareLatestDateFirst } from '../../src/profiles/recordOrder';
 import { buildGame, buildProfile, PROFILE_ID } from '../../test/builders';
 import { gameFieldsArbitrary, PROPERTY_OPTIONS } from '../../test/gameArbitraries';
-import { createDevice, createEmptyDevice, launchStore } from '../../test/testDevice';
+import { createDevice, createEmptyDevice, launchStore, loadNotebook } from '../../test/testDevice';
 
 test('saved games load back equal, latest first', async () => {
   const property = fc.asyncProperty(fc.array(gameFieldsArbitrary), async fieldsList => {
@@ -20,14 +20,14 @@ test('SQL in a text field is stored as text', async () => {
   const game = buildGame({ opponent: "'); DROP TABLE games; --" });
   const { repositories } = await createDevice({ games: [game] });
 
-  expect((await repositories.notebook.loadAll()).games).toEqual([game]);
+  expect((await loadNotebook({ repositories })).games).toEqual([game]);
 });
 
 test('updating a profile keeps its games', async () => {
   const { repositories } = await createDevice({ games: [buildGame()] });
   await repositories.profiles.save(buildProfile({ name: 'Ri' }));
 
-  expect((await repositories.notebook.loadAll()).games).toHaveLength(1);
+  expect((await loadNotebook({ repositories })).games).toHaveLength(1);
 });
 
 test('a game of an unknown profile is refused', async () => {
@@ -46,7 +46,7 @@ test('a failed write does not block or undo the write queued after it', async ()
     repositories.games.save(validGame),
   ]);
 
-  expect((await repositories.notebook.loadAll()).games).toEqual([validGame]);
+  expect((await loadNotebook({ repositories })).games).toEqual([validGame]);
 });
 
 test('a migration that fails part-way leaves no table behind', async () => {

@@ -1,4 +1,4 @@
-import { parseSummary } from '../../src/coach/summaryText';
+import { parseSummary, type SummarySection } from '../../src/coach/summaryText';
 
 const DRILL_PATTERN = /^Drill: (.+?\.) (.+)$/;
 const INJURY_PATTERN = /\b(pain|hurts?|sore|injur)/i;
@@ -11,7 +11,8 @@ export function composeCannedAnswer(prompt: string): string {
   }
 
   const sections = parseSummary(prompt);
-  const findSection = (pattern: RegExp) => sections.find(({ title }) => pattern.test(title));
+  const findSection = (pattern: RegExp): SummarySection | undefined =>
+    sections.find(({ title }) => pattern.test(title));
   const season = findSection(/^\d{4} season/);
   const rate = season?.lines.join().match(/(AVG|ERA) ([\d.]+)/);
   const findingLines = findSection(/^Findings$/)?.lines ?? [];

@@ -25,6 +25,8 @@ export function chooseClip(): Promise<Blob | null> {
     </form>`;
   document.body.append(dialog);
   dialog.showModal();
+  const phone = document.getElementById('phone')?.getBoundingClientRect();
+  if (phone) dialog.style.marginLeft = `${phone.x + (phone.width - dialog.offsetWidth) / 2}px`;
   return new Promise(resolve => {
     dialog.onclose = () => {
       dialog.remove();

@@ -23,12 +23,17 @@ const OPTIONS: AnalysisOptions = {
 };
 
 /** Draws a clip, and returns the two ways to analyse it. */
-async function createPoseBenchmark(clipOptions: Partial<SampleClipOptions>) {
+async function createPoseBenchmark(
+  clipOptions: Partial<SampleClipOptions>,
+): Promise<{
+  analyzeInTwoPasses: () => Promise<AnalysisRun>;
+  analyzeEveryFrame: () => Promise<AnalysisRun>;
+}> {
   const file = await renderSampleClip(clipOptions);
   const videoInfo = await readVideoInfo(file);
   const estimator = createBrowserPoseEstimator(() => file);
   const { signal } = new AbortController();
-  const onProgress = (fraction: number) => {
+  const onProgress = (fraction: number): void => {
     document.body.textContent = `${Math.round(fraction * 100)}%`;
   };
 

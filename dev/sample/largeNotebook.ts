@@ -5,11 +5,11 @@ import type { BrowserFileSystem } from '../browserFileSystem';
 import { createSampleAnalyses } from '../form/sampleAnalyses';
 import { createRandom } from './random';
 import { buildSampleCareer, SAMPLE_PROFILE_ID, type SampleData } from './sampleCareer';
-import { generateGame, generateSession } from './sampleRecords';
+import { generateGame, generateSession, type RecordKey } from './sampleRecords';
 
-const USUAL_COUNTS = { games: 300, sessions: 1000, analyses: 30 };
+const BASE_COUNTS = { games: 300, sessions: 1000, analyses: 30 };
 /** The usual notebook spans this many days, and the span grows with the square root of the scale. */
-const USUAL_DAY_COUNT = 3650;
+const BASE_DAY_COUNT = 3650;
 
 async function copyMedia(
   fileSystem: BrowserFileSystem,
@@ -36,12 +36,12 @@ export async function buildLargeNotebook(
   fileSystem: BrowserFileSystem,
 ): Promise<SampleData> {
   const random = createRandom(scale);
-  const dayCount = USUAL_DAY_COUNT * Math.sqrt(scale);
-  const buildKeys = (kind: keyof typeof USUAL_COUNTS) =>
-    Array.from({ length: USUAL_COUNTS[kind] * scale }, (_, index) => ({
+  const dayCount = BASE_DAY_COUNT * Math.sqrt(scale);
+  const buildKeys = (kind: keyof typeof BASE_COUNTS): RecordKey[] =>
+    Array.from({ length: BASE_COUNTS[kind] * scale }, (_, index) => ({
       id: `${kind}-${index}`,
       profileId: SAMPLE_PROFILE_ID,
-      date: addDays(today, -Math.floor((index * dayCount) / (USUAL_COUNTS[kind] * scale))),
+      date: addDays(today, -Math.floor((index * dayCount) / (BASE_COUNTS[kind] * scale))),
     }));
 
   const samples = await createSampleAnalyses(SAMPLE_PROFILE_ID, today, fileSystem);

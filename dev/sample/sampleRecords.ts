@@ -5,7 +5,7 @@ import type { BattingLine, Game, PitchingLine } from '../../src/games/types';
 import type { DrillType, PracticeSession } from '../../src/practice/types';
 import type { Random } from './random';
 
-type RecordKey = { id: string; profileId: string; date: CalendarDate };
+export type RecordKey = { id: string; profileId: string; date: CalendarDate };
 
 // prettier-ignore
 const OPPONENTS = [

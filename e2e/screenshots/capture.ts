@@ -4,15 +4,15 @@ import { expectAccessible, waitForStableLayout } from '../preview';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../build/screenshots');
 const SMALL_PHONE = { width: 320, height: 568 };
-const USUAL_PHONE = { width: 390, height: 844 };
+const DEFAULT_PHONE = { width: 390, height: 844 };
 
 /** The last variant is the one that the scenario goes on in. */
 const VARIANTS = [
   { name: '320-large-text', viewport: SMALL_PHONE, colorScheme: 'light', textScale: 1.3 },
   { name: '320-light', viewport: SMALL_PHONE, colorScheme: 'light', textScale: 1 },
   { name: '320-dark', viewport: SMALL_PHONE, colorScheme: 'dark', textScale: 1 },
-  { name: '390-dark', viewport: USUAL_PHONE, colorScheme: 'dark', textScale: 1 },
-  { name: '390-light', viewport: USUAL_PHONE, colorScheme: 'light', textScale: 1 },
+  { name: '390-dark', viewport: DEFAULT_PHONE, colorScheme: 'dark', textScale: 1 },
+  { name: '390-light', viewport: DEFAULT_PHONE, colorScheme: 'light', textScale: 1 },
 ] as const;
 
 /** A browser has no system text size, so this overrides each rule that sets a size in pixels. */
@@ -48,6 +48,6 @@ export async function captureState(page: Page, name: string, scrollTo?) {
     await scrollTo?.evaluate(element => element.scrollIntoView({ block: 'center' }));
     await page.evaluate(() => window.scrollTo(0, 0));
     await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`) });
-    if (viewport === USUAL_PHONE) await expectAccessible(page);
+    if (viewport === DEFAULT_PHONE) await expectAccessible(page);
   }
 }

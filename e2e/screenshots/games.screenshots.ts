@@ -50,6 +50,11 @@ test('first game, with long text', async ({ page }) => {
   await captureState(page, 'home-long-text');
   await pressControl(page, 'All stats');
   await captureState(page, 'stats-one-game');
+  await pressControl(page, /First home run/);
+  await pressControl(page, 'Delete game');
+  await pressControl(page, 'Delete');
+  await waitForSheetsToClose(page);
+  await captureState(page, 'stats-empty');
 });
 
 test('home and games of a career', async ({ page }) => {
@@ -103,4 +108,24 @@ test('stats and past seasons', async ({ page }) => {
   await enterText(page, 'Innings pitched', '20.5');
   await pressControl(page, 'Save season');
   await captureState(page, 'past-season-error', page.getByRole('alert'));
+});
+
+test('arm care and imperial units', async ({ page }) => {
+  await loadSampleCareer(page);
+  await pressControl(page, / IP,/);
+  await pressControl(page, 'Edit game');
+  await enterText(page, 'Pitch count', '');
+  await pressControl(page, 'Save game');
+  await pressControl(page, 'Back');
+  const uncountedNote = getControl(page, /Pitch count missing/);
+  await captureState(page, 'arm-care-uncounted', uncountedNote);
+  await uncountedNote.click();
+  await enterText(page, 'Pitch count', '12');
+  await pressControl(page, 'Save game');
+  await waitForSheetsToClose(page);
+  await captureState(page, 'arm-care-ready', getControl(page, /Ready to pitch/));
+  await pressControl(page, 'Settings');
+  await selectOption(page, /^Imperial/);
+  await pressControl(page, 'Edit Riley');
+  await captureState(page, 'profile-sheet-imperial');
 });

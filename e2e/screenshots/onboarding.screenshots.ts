@@ -1,5 +1,5 @@
 import { test } from '../fixtures';
-import { clickPanelControl, enterText, getControl, pressControl } from '../preview';
+import { clickPanelControl, enterText, getControl, pressControl, selectOption } from '../preview';
 import { captureState } from './capture';
 
 test('onboarding', async ({ page }) => {
@@ -21,6 +21,8 @@ test('onboarding', async ({ page }) => {
   await captureState(page, 'profile-sheet');
   await pressControl(page, 'Birth date: Not set');
   await captureState(page, 'calendar-years');
+  await selectOption(page, String(new Date().getFullYear() - 12));
+  await captureState(page, 'calendar-months');
   await pressControl(page, 'Close');
   await pressControl(page, 'Close');
   await captureState(page, 'discard-changes');

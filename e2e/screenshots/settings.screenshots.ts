@@ -1,4 +1,4 @@
-import { downloadExport, pickFile } from '../backupFiles';
+import { downloadExport, pickBackupFile } from '../backupFiles';
 import { test } from '../fixtures';
 import {
   clickPanelControl,
@@ -56,11 +56,11 @@ test('backup', async ({ page }) => {
 
   const invalidBackup = JSON.parse(file.text);
   invalidBackup.games.at(-1).batting.h = 9;
-  await pickFile(page, 'Import data', { ...file, text: JSON.stringify(invalidBackup) });
+  await pickBackupFile(page, 'Import data', { ...file, text: JSON.stringify(invalidBackup) });
   await getControl(page, 'Choose another file').waitFor();
   await captureState(page, 'import-refused');
   const backupWithoutClips = { ...JSON.parse(file.text), formAnalyses: [] };
-  await pickFile(page, 'Choose another file', {
+  await pickBackupFile(page, 'Choose another file', {
     ...file,
     text: JSON.stringify(backupWithoutClips),
   });
@@ -72,7 +72,7 @@ test('backup', async ({ page }) => {
   await pressControl(page, 'Delete all data');
   await captureState(page, 'delete-all');
   await pressControl(page, 'Delete everything');
-  await pickFile(page, 'Restore from a backup', file);
+  await pickBackupFile(page, 'Restore from a backup', file);
   await getControl(page, 'Replace my data').waitFor();
   await captureState(page, 'import-preview-welcome');
 });

@@ -15,7 +15,7 @@ export const poseEstimator: PoseEstimator = {
 
     const jobId = ++lastJobId;
     const crop = video.crop ?? FULL_FRAME;
-    const cancelJob = () => NativeVideoPose.cancelEstimation(jobId);
+    const cancelJob = (): void => NativeVideoPose.cancelEstimation(jobId);
     const subscription = NativeVideoPose.onEstimationProgress(progress => {
       if (progress.jobId === jobId) onProgress(progress.frameCount / timestampsMs.length);
     });

@@ -25,7 +25,7 @@ const SEGMENT_STATURE_RATIO = 0.78;
 const SEGMENT_LENGTH_PERCENTILE = 0.9;
 
 function isPoseValid(landmarks: readonly Landmark[]): boolean {
-  const isJointVisible = (name: JointName) => {
+  const isJointVisible = (name: JointName): boolean => {
     const landmark = landmarks[LANDMARK_INDEX[name]];
     return landmark !== undefined && isLandmarkVisible(landmark);
   };

@@ -8,8 +8,13 @@ export const MAX_CLIP_SECONDS = 15;
 const LOW_FRAME_RATE_LIMIT = 48;
 
 /** Rounds to tenths, so that 450 frames at 29.97 fps count as 15.0 s. */
-export function toRoundedSeconds(durationMs: number): number {
+function toRoundedSeconds(durationMs: number): number {
   return Math.round(durationMs / 100) / 10;
+}
+
+/** "15.1 s" */
+export function formatSeconds(durationMs: number): string {
+  return `${toRoundedSeconds(durationMs).toFixed(1)} s`;
 }
 
 export function isClipTooLong(durationMs: number): boolean {

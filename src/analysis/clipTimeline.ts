@@ -3,7 +3,7 @@ import type { FinishedAnalysis } from './analysisStatus';
 import { measureForm, type WristSample } from './formMetrics';
 import type { MetricKey } from './metricDisplay';
 import type { Size } from './playerLayout';
-import { findMaximum, sliceByTime } from './timeSeries';
+import { findMaximum, sliceByTime, TIMESTAMP_TOLERANCE_MS } from './timeSeries';
 import type { PoseTrack, TimeRange } from './types';
 
 /** What a player shows of an analysis. Every time is in ms of file time. */
@@ -26,9 +26,6 @@ type PeakWindow = { beforeMs: number; afterMs: number };
 
 export const SEQUENCE_WINDOW: PeakWindow = { beforeMs: 500, afterMs: 300 };
 
-/** Absorbs the rounding of timestamps to a container's time base. */
-const TIMESTAMP_TOLERANCE_MS = 1;
-
 function filterTimestamps(timestampsMs: number[], { startMs, endMs }: TimeRange): number[] {
   return timestampsMs.filter(
     timeMs =>
@@ -46,7 +43,7 @@ export function createClipTimeline(
   const { poses } = track;
   const videoSize = { width: analysis.width, height: analysis.height };
   const measurement = measureForm({ ...videoSize, frames: poses }, analysis);
-  const getPoseTime = (index?: number | null) => poses[index ?? -1]?.t ?? null;
+  const getPoseTime = (index?: number | null): number | null => poses[index ?? -1]?.t ?? null;
   const range = analysis.range ?? { startMs: 0, endMs: Infinity };
   const frameTimestampsMs = filterTimestamps(track.frameTimestampsMs, range);
   return {

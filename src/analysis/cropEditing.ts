@@ -1,6 +1,6 @@
 import type { CropRectangle } from '../platform/VideoDecoder';
 import type { Point } from './geometry';
-import { clamp } from './playerLayout';
+import { clamp } from './geometry';
 
 /** Every value in this file is normalised to the frame. A corner's coordinates are 0 or 1. */
 export const CROP_CORNERS: Point[] = [

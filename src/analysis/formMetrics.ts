@@ -52,7 +52,7 @@ export function measureForm(clip: PoseClip, options: MetricOptions): FormMeasure
 
   const startMs = peak.t - ANGLE_WINDOW_BEFORE_PEAK_MS;
   const endMs = peak.t + ANGLE_WINDOW_AFTER_PEAK_MS;
-  const findMaximumAngle = (series: AngleSample[]) =>
+  const findMaximumAngle = (series: AngleSample[]): AngleSample | null =>
     findMaximum(sliceByTime(series, startMs, endMs), sample => sample.angleDeg);
   const tilt = findMaximumAngle(getTrunkTiltSeries(frames));
   const separation = findMaximumAngle(getSeparationSeries(frames));

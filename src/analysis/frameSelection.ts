@@ -1,7 +1,5 @@
 import type { VideoSegment } from '../platform/PoseEstimator';
-
-/** Absorbs the rounding of timestamps to a container's time base. */
-const TIMESTAMP_TOLERANCE_MS = 1;
+import { TIMESTAMP_TOLERANCE_MS } from './timeSeries';
 
 /** Returns the ascending `timestampsMs` that lie in the segment's range, thinned to its frame rate. */
 export function selectFrameTimestamps(

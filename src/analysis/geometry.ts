@@ -23,3 +23,7 @@ export function getMidpoint(from: Point, to: Point): Point {
 export function getDirectionDeg(from: Point, to: Point): number {
   return (Math.atan2(to.x - from.x, from.y - to.y) * 180) / Math.PI;
 }
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}

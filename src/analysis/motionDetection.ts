@@ -2,7 +2,7 @@ import { getBodyLength, getMidHip, type BodyFrame } from './bodyFrames';
 import { getDistance, getMidpoint } from './geometry';
 import { findMaximum } from './timeSeries';
 import type { AnalysisOptions } from './types';
-import { getSmoothedTrack, getSpeedSeries } from './wristMotion';
+import { getSmoothedTrack, getSpeedSeries, type SpeedSample } from './wristMotion';
 
 type MotionOptions = Pick<AnalysisOptions, 'kind' | 'wristSide'>;
 
@@ -12,7 +12,7 @@ type Motion = { frames: BodyFrame[]; timeMs: number };
 const MOTION_WINDOW_MS = 200;
 
 /** In body lengths, about 70 cm for an adult. No one's hips move that far between two frames. */
-const MAX_HIP_STEP = 0.5;
+const MAX_HIP_STEP_BODY_LENGTHS = 0.5;
 
 /** A median needs three samples. */
 const MIN_FRAME_COUNT = 3;
@@ -25,7 +25,9 @@ function splitAtPersonSwitches(frames: readonly BodyFrame[]): BodyFrame[][] {
     const previousHip = hipTrack[index - 1];
     const hip = hipTrack[index];
     const isContinuous =
-      previousHip && hip && getDistance(previousHip, hip) <= MAX_HIP_STEP * getBodyLength(frame);
+      previousHip &&
+      hip &&
+      getDistance(previousHip, hip) <= MAX_HIP_STEP_BODY_LENGTHS * getBodyLength(frame);
     if (isContinuous) sequences.at(-1)?.push(frame);
     else sequences.push([frame]);
   });
@@ -33,7 +35,10 @@ function splitAtPersonSwitches(frames: readonly BodyFrame[]): BodyFrame[][] {
 }
 
 /** Measures in body lengths from the hips, so a camera pan or a walk to the phone counts little. */
-function getHandSpeeds(frames: readonly BodyFrame[], { kind, wristSide }: MotionOptions) {
+function getHandSpeeds(
+  frames: readonly BodyFrame[],
+  { kind, wristSide }: MotionOptions,
+): SpeedSample[] {
   const track = getSmoothedTrack(frames, frame => {
     const { joints } = frame;
     const hands =

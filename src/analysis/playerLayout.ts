@@ -1,6 +1,6 @@
 import type { PoseFrame } from '../platform/PoseEstimator';
 import type { CropRectangle } from '../platform/VideoDecoder';
-import type { Point } from './geometry';
+import { clamp, type Point } from './geometry';
 import { isLandmarkVisible } from './landmarks';
 
 export type Size = { width: number; height: number };
@@ -12,12 +12,8 @@ const MARGINS = { top: 0.2, bottom: 0.08, side: 0.1 };
 /** Limits the zoom on a distant player, as a fraction of the frame's shorter side. */
 const MIN_EXTENT_FRACTION = 0.2;
 
-/** The margins can give up this much to avoid thin bars beside the video. */
+/** The most extra zoom, at the margins' expense, that is applied to avoid thin bars beside the video. */
 const MAX_COVER_ZOOM = 1.1;
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** Returns the pixel bounds of the player over all `poses`, or the whole frame without any. */
 function getPlayerBounds(poses: readonly PoseFrame[], { width, height }: Size): Rectangle {

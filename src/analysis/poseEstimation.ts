@@ -41,7 +41,11 @@ function roundPose({ t, landmarks }: PoseFrame): PoseFrame {
 }
 
 /** Returns the expected number of frames of each pass, and of a single pass over every frame. */
-function estimateFrameCounts(videoInfo: VideoInfo, range: TimeRange, slowMotionFactor: number) {
+function estimateFrameCounts(
+  videoInfo: VideoInfo,
+  range: TimeRange,
+  slowMotionFactor: number,
+): { total: number; coarse: number; dense: number } {
   const total = videoInfo.frameTimestampsMs.filter(
     timeMs => timeMs >= range.startMs && timeMs <= range.endMs,
   ).length;
@@ -76,14 +80,18 @@ export async function estimatePoses(
 ): Promise<PoseFrame[]> {
   const { crop, slowMotionFactor } = options;
   const range = options.range ?? { startMs: 0, endMs: videoInfo.durationMs };
-  const toClip = (frames: PoseFrame[]) => ({ ...videoInfo, frames });
+  const toClip = (frames: PoseFrame[]): PoseClip => ({ ...videoInfo, frames });
 
   let progress = 0;
-  const reportProgress = (fraction: number) => {
+  const reportProgress = (fraction: number): void => {
     progress = Math.max(progress, Math.min(fraction, 1));
     onProgress(progress);
   };
-  const runPass = async (bounds: TimeRange, maxFrameRate: number | null, endProgress: number) => {
+  const runPass = async (
+    bounds: TimeRange,
+    maxFrameRate: number | null,
+    endProgress: number,
+  ): Promise<PoseFrame[]> => {
     const startProgress = progress;
     const poses = await poseEstimator.run(
       { path, ...bounds, maxFrameRate, crop },

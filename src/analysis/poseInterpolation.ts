@@ -1,12 +1,9 @@
 import type { Landmark, PoseFrame } from '../platform/PoseEstimator';
 import { interpolateNumber, interpolatePoint } from './geometry';
-import { findNeighbors } from './timeSeries';
+import { findNeighbors, TIMESTAMP_TOLERANCE_MS } from './timeSeries';
 
 /** Exceeds the widest regular spacing of poses: 267 ms of file time, in 8× slow motion. */
 const MAX_GAP_MS = 300;
-
-/** Absorbs the rounding of timestamps by players and decoders. */
-const TIMESTAMP_TOLERANCE_MS = 1;
 
 /**
  * Returns the landmarks at `timeMs` of file time, interpolated between the neighbouring `poses`.

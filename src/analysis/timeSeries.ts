@@ -79,9 +79,12 @@ export function getCenteredWindow<T extends Timed>(
   windowMs: number,
 ): T[] {
   const center = Math.max(1, Math.min(index, series.length - 2));
-  const getSpanMs = (radius: number) =>
+  const getSpanMs = (radius: number): number =>
     (series[center + radius]?.t ?? Infinity) - (series[center - radius]?.t ?? -Infinity);
   let radius = 1;
   while (getSpanMs(radius + 1) <= windowMs) radius += 1;
   return series.slice(center - radius, center + radius + 1);
 }
+
+/** Absorbs the rounding of timestamps by containers, decoders and players. */
+export const TIMESTAMP_TOLERANCE_MS = 1;

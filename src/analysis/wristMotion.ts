@@ -6,7 +6,7 @@ import { findNeighbors, getCenteredWindow, getMedian } from './timeSeries';
 type TrackPoint = Point & { t: number; poseIndex: number };
 
 /** `speed` is in the position's unit per second. */
-type SpeedSample = TrackPoint & { speed: number };
+export type SpeedSample = TrackPoint & { speed: number };
 
 const MEDIAN_WINDOW_MS = 100;
 

@@ -1,3 +1,4 @@
+import { formatMetric, type MetricKey } from '../analysis/metricDisplay';
 import { ANALYSIS_KINDS, type AnalysisKind } from '../analysis/types';
 import { getAge } from '../calendar/calendarDate';
 import { formatShortDate, getWeekdayName } from '../calendar/dateFormat';
@@ -6,14 +7,13 @@ import { formatPitchingLine } from '../games/gameSummary';
 import { DRILL_LABELS } from '../practice/drillLabels';
 import { getDrillTotals, getTotalMinutes } from '../practice/practiceStats';
 import { ROLE_LABELS } from '../profiles/profileRules';
-import { formatSpeed } from '../settings/units';
 import { formatBattingStats } from '../stats/battingStats';
 import { formatPitchingStats } from '../stats/pitchingStats';
 import { groupBySeason, sumTotals } from '../stats/totals';
 import { formatCount } from '../text/textFormat';
 import { DRILLS, selectSafeDrill } from './drills';
 import { computeFindings, type Finding } from './findings';
-import { MIN_BATTING_GAME_COUNT } from './gameFindings';
+import { hasGameSample } from './gameFindings';
 import { getRecentPractice, RECENT_GAME_COUNT, RECENT_WEEK_COUNT } from './recentRecords';
 import type { SummarySection } from './summaryText';
 import type { CoachContext } from './types';
@@ -60,10 +60,9 @@ const describeArmRest: SectionBuilder = ({ profile, games, today }) => {
 function createDefaultFinding({ profile, games }: CoachContext, mustRestArm: boolean): Finding {
   const drill = profile.role === 'pitcher' ? DRILLS.targetPitching : DRILLS.middleTee;
   return {
-    evidence:
-      games.length < MIN_BATTING_GAME_COUNT
-        ? 'There are too few games to show a trend.'
-        : 'No weak spot stands out.',
+    evidence: !hasGameSample(games)
+      ? 'There are too few games to show a trend.'
+      : 'No weak spot stands out.',
     drill: selectSafeDrill(drill, mustRestArm),
   };
 }
@@ -147,13 +146,15 @@ function describeLatestClip(
 ): string | null {
   const analysis = formAnalyses.find(other => other.kind === kind && other.status === 'done');
   if (!analysis?.metrics) return null;
-  const { maxTrunkTiltDeg, maxHipShoulderSepDeg, swingSpeedKmh } = analysis.metrics;
-  const metrics = joinParts([
-    `trunk tilt ${Math.round(maxTrunkTiltDeg)}°`,
-    maxHipShoulderSepDeg !== null && `hip-shoulder separation ${Math.round(maxHipShoulderSepDeg)}°`,
-    swingSpeedKmh !== null && `speed ${formatSpeed(swingSpeedKmh, units)}`,
+  const { metrics } = analysis;
+  const describeMetric = (name: string, key: MetricKey): string | false =>
+    metrics[key] !== null && `${name} ${formatMetric(metrics, key, units)}`;
+  const descriptions = joinParts([
+    describeMetric('trunk tilt', 'maxTrunkTiltDeg'),
+    describeMetric('hip-shoulder separation', 'maxHipShoulderSepDeg'),
+    describeMetric('speed', 'swingSpeedKmh'),
   ]);
-  return `Latest ${kind}: ${metrics}`;
+  return `Latest ${kind}: ${descriptions}`;
 }
 
 const describeForm: SectionBuilder = context => {

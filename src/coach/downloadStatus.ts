@@ -15,7 +15,7 @@ export type DownloadStatus =
   | { phase: 'verifying' }
   | { phase: 'failed'; failure: DownloadFailure };
 
-export type ProgressSample = { timeMs: number; bytesDone: number };
+export type ProgressSample = { timeMs: number; downloadedBytes: number };
 
 const RATE_SAMPLE_COUNT = 10;
 
@@ -24,6 +24,6 @@ export function estimateRemainingMs(samples: ProgressSample[], totalBytes: numbe
   const first = samples.slice(-RATE_SAMPLE_COUNT)[0];
   const last = samples.at(-1);
   if (!first || !last || last.timeMs <= first.timeMs) return null;
-  const bytesPerMs = (last.bytesDone - first.bytesDone) / (last.timeMs - first.timeMs);
-  return (totalBytes - last.bytesDone) / bytesPerMs;
+  const bytesPerMs = (last.downloadedBytes - first.downloadedBytes) / (last.timeMs - first.timeMs);
+  return (totalBytes - last.downloadedBytes) / bytesPerMs;
 }

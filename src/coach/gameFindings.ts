@@ -8,7 +8,7 @@ import { DRILLS } from './drills';
 import type { FindingRule } from './findings';
 import { RECENT_GAME_COUNT } from './recentRecords';
 
-export const MIN_BATTING_GAME_COUNT = 5;
+const MIN_BATTING_GAME_COUNT = 5;
 const MIN_PLATE_APPEARANCES = 20;
 /** Walks and extra-base hits are rare, so their absence needs a larger sample. */
 const MIN_PLATE_APPEARANCES_FOR_RARE_EVENTS = 30;
@@ -32,6 +32,16 @@ function hasBattingSample(totals: StatTotals, minPlateAppearances: number): bool
   return (
     totals.battingGameCount >= MIN_BATTING_GAME_COUNT && totals.batting.pa >= minPlateAppearances
   );
+}
+
+function hasPitchingSample({ pitching }: StatTotals): boolean {
+  return pitching.appearances >= MIN_OUTING_COUNT && pitching.outs >= MIN_OUT_COUNT;
+}
+
+/** True if the recent games are a sufficient sample for a batting or a pitching rule. */
+export function hasGameSample(games: Game[]): boolean {
+  const totals = sumTotals(selectRecentGames(games));
+  return hasBattingSample(totals, MIN_PLATE_APPEARANCES) || hasPitchingSample(totals);
 }
 
 /** True if `condition` holds for `games`, and still holds with any one game left out. */
@@ -88,8 +98,9 @@ const findFrequentStrikeouts: FindingRule = ({ games }) => {
 
 const findWalksAllowed: FindingRule = ({ games }) => {
   const recentGames = selectRecentGames(games);
-  const { appearances, outs, bb } = sumTotals(recentGames).pitching;
-  if (appearances < MIN_OUTING_COUNT || outs < MIN_OUT_COUNT) return null;
+  const totals = sumTotals(recentGames);
+  if (!hasPitchingSample(totals)) return null;
+  const { outs, bb } = totals.pitching;
   const isHigh = ({ pitching }: StatTotals): boolean =>
     toRate(computePitchingRates(pitching).bb9) >= HIGH_WALKS_PER_NINE;
   if (!isTrend(recentGames, isHigh)) return null;

@@ -1,9 +1,9 @@
 import { addDays } from '../calendar/calendarDate';
-import { getDrillTotals, getTotalMinutes } from '../practice/practiceStats';
+import { getDrillTotals, getTotalMinutes, selectSessions } from '../practice/practiceStats';
 import type { DrillType, PracticeSession } from '../practice/types';
 import { DRILLS, type Drill } from './drills';
 import type { FindingRule } from './findings';
-import { getRecentPractice, selectSessions } from './recentRecords';
+import { getRecentPractice } from './recentRecords';
 
 type PracticeArea = { name: string; types: DrillType[] };
 

@@ -1,20 +1,10 @@
-import { addDays, DAYS_PER_WEEK, type CalendarDate } from '../calendar/calendarDate';
-import { getWeeklyTotals, type WeeklyTotal } from '../practice/practiceStats';
+import { DAYS_PER_WEEK } from '../calendar/calendarDate';
+import { getWeeklyTotals, selectSessions, type WeeklyTotal } from '../practice/practiceStats';
 import type { PracticeSession } from '../practice/types';
 import type { CoachContext } from './types';
 
 export const RECENT_GAME_COUNT = 10;
 export const RECENT_WEEK_COUNT = 4;
-
-/** Selects the sessions of the `dayCount` days that start on `firstDate`. */
-export function selectSessions(
-  sessions: PracticeSession[],
-  firstDate: CalendarDate,
-  dayCount: number,
-): PracticeSession[] {
-  const endDate = addDays(firstDate, dayCount);
-  return sessions.filter(({ date }) => date >= firstDate && date < endDate);
-}
 
 /** Returns the latest weeks of the Practice chart, and their sessions. */
 export function getRecentPractice({ practiceSessions, today }: CoachContext): {

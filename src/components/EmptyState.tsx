@@ -14,7 +14,7 @@ type Props = PropsWithChildren<{
 
 const COMPACT_SCREEN_HEIGHT = 700;
 
-/** A picture, one sentence, and the next actions as children. */
+/** An illustration, one sentence, and the next actions as children. */
 export function EmptyState({ caption, message, Art = NotebookArt, children }: Props): ReactElement {
   const isCompact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
   const artSize = isCompact ? 88 : 176;

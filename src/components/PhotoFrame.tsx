@@ -13,7 +13,7 @@ type Props = PropsWithChildren<{
   style?: StyleProp<ViewStyle>;
 }>;
 
-/** An instant photo, taped to the page. */
+/** A rotated card with an image area, a caption and a `Tape`. */
 export function PhotoFrame({ aspectRatio, caption, tilt, style, children }: Props): ReactElement {
   const styles = useStyles();
   return (

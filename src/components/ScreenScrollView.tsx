@@ -18,6 +18,7 @@ export function useContentPadding(): ViewStyle {
 export function ScreenScrollView({ children }: PropsWithChildren): ReactElement {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, useContentPadding()]}
     >

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { clamp } from '../analysis/geometry';
 import { parseWholeNumber } from '../text/numberInput';
 import { sizes, spacing } from '../theme/measures';
 import { createFieldStyle } from '../theme/surfaces';
@@ -19,28 +20,35 @@ type Props = {
   /** `null` is not entered. Typed text that is not a whole number is reported as `NaN`. */
   value: number | null;
   max: number;
-  min?: number;
   step?: number;
   error?: string;
-  onChange(value: number): void;
+  onChange(value: number, isTyped: boolean): void;
+  /** Makes the count optional. Without it, erased text is reported as 0. */
+  onClear?(): void;
 };
 
 /** A count that can be stepped or typed. It takes half of a `StepperGrid` row. */
 export function Stepper(props: Props): ReactElement {
-  const { label, name, value, max, min = 0, step = 1, error, onChange } = props;
+  const { label, name, value, max, step = 1, error, onChange, onClear } = props;
   const styles = useStyles();
   const [typed, setTyped] = useState<{ text: string; value: number } | null>(null);
   const isTypedTextCurrent = typed !== null && Object.is(typed.value, value);
+  const storedText = value === null || Number.isNaN(value) ? '' : String(value);
 
   function handleChangeText(text: string): void {
-    const typedValue = text.trim() === '' ? 0 : (parseWholeNumber(text) ?? NaN);
+    const isBlank = text.trim() === '';
+    if (isBlank && onClear) {
+      setTyped(null);
+      return onClear();
+    }
+    const typedValue = isBlank ? 0 : (parseWholeNumber(text) ?? NaN);
     setTyped({ text, value: typedValue });
-    onChange(typedValue);
+    onChange(typedValue, true);
   }
 
   function stepBy(amount: number): void {
     setTyped(null);
-    onChange(Math.min(max, Math.max(min, (value || 0) + amount)));
+    onChange(clamp((value || 0) + amount, 0, max), false);
   }
 
   return (
@@ -49,7 +57,7 @@ export function Stepper(props: Props): ReactElement {
         <View style={styles.controls}>
           <Touchable
             aria-label={`Decrease ${name}`}
-            disabled={value === min}
+            disabled={value === 0}
             onPress={() => stepBy(-step)}
             style={styles.button}
           >
@@ -57,8 +65,8 @@ export function Stepper(props: Props): ReactElement {
           </Touchable>
           <AppTextInput
             aria-label={name.charAt(0).toUpperCase() + name.slice(1)}
-            value={isTypedTextCurrent ? typed.text : String(value ?? '')}
-            placeholder={value === null ? '–' : '0'}
+            value={isTypedTextCurrent ? typed.text : storedText}
+            placeholder={storedText === '' ? '–' : '0'}
             onChangeText={handleChangeText}
             inputMode="numeric"
             selectTextOnFocus

@@ -12,7 +12,7 @@ import type { ToastType } from './toast';
 /** Keeps a toast above the tab bar and above a sheet's footer. */
 const BOTTOM_BAR_CLEARANCE = 84;
 
-const LOOKS = {
+const VARIANT_STYLES = {
   success: { icon: 'check', iconColor: 'primary', background: 'primaryContainer' },
   info: { icon: 'info', iconColor: 'info', background: 'surface' },
   error: { icon: 'warning', iconColor: 'error', background: 'errorContainer' },
@@ -22,7 +22,7 @@ const LOOKS = {
 function ToastCard({ type, text1, text2 }: ToastConfigParams<unknown>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { icon, iconColor, background } = LOOKS[type as ToastType];
+  const { icon, iconColor, background } = VARIANT_STYLES[type as ToastType];
   return (
     <View style={[styles.card, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={iconColor} />
@@ -39,7 +39,9 @@ function renderToast(parameters: ToastConfigParams<unknown>): ReactElement | nul
   return parameters.isVisible ? <ToastCard {...parameters} /> : null;
 }
 
-const TOAST_CONFIG = Object.fromEntries(Object.keys(LOOKS).map(type => [type, renderToast]));
+const TOAST_CONFIG = Object.fromEntries(
+  Object.keys(VARIANT_STYLES).map(type => [type, renderToast]),
+);
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();

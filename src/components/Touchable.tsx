@@ -9,7 +9,7 @@ import {
 
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
-/** The base of every control: a button role, and the pressed and disabled looks. */
+/** The base of every control: a button role, and the pressed and disabled styles. */
 export function Touchable({ style, disabled, ...pressableProps }: Props): ReactElement {
   return (
     <Pressable

@@ -17,3 +17,8 @@ export function showToast(type: ToastType, title: string, detail?: string): void
 export function showStorageErrorToast(error: unknown): void {
   showToast('error', 'That didn’t save', describeStorageError(error));
 }
+
+/** A message about an earlier action must not cover, or be mistaken for, the result of the next. */
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { describeStorageError } from '../storage/storageErrors';
+import { hideToast } from './toast';
 
 type AsyncAction = {
   /** Runs `action`, unless another is still running: a double tap acts once. */
@@ -19,6 +20,7 @@ export function useAsyncAction(describeError = describeStorageError): AsyncActio
     isRunningRef.current = true;
     setIsRunning(true);
     setErrorMessage(null);
+    hideToast();
     try {
       await action();
     } catch (error) {

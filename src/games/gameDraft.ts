@@ -21,16 +21,20 @@ export type GameDraft = Omit<GameInput, 'batting' | 'pitching'> & {
   outcomes: Outcome[];
   isPitching: boolean;
   pitching: Record<PitchingDraftField, number>;
+  /** R, leaving out any rise caused by the text being typed into ER. */
+  confirmedRuns: number;
   decision: PitchingDecision;
 };
 
 export type GameDraftErrors = GameErrors & { 'pitching.extraOuts'?: string };
 
+type CountChange = { value: number; isTyped: boolean };
+
 export type GameDraftAction =
   | { type: 'update'; changes: Partial<GameDraft> }
-  | { type: 'setScore'; field: 'teamScore' | 'oppScore'; value: number }
-  | { type: 'setBatting'; field: BattingField; value: number }
-  | { type: 'setPitching'; field: PitchingDraftField; value: number }
+  | ({ type: 'setScore'; field: 'teamScore' | 'oppScore' } & CountChange)
+  | ({ type: 'setBatting'; field: BattingField } & CountChange)
+  | ({ type: 'setPitching'; field: PitchingDraftField } & CountChange)
   | { type: 'addOutcome'; outcome: Outcome }
   | { type: 'undoOutcome' };
 
@@ -53,9 +57,26 @@ export function createGameDraft(source: DraftSource, isPitching: boolean): GameD
       extraOuts: outs % OUTS_PER_INNING,
       pitchCount,
     },
+    confirmedRuns: counts.r,
     decision,
     note: source.note ?? '',
   };
+}
+
+/** Every earned run is a run, so ER raises R. No other count corrects itself. */
+function setPitchingCount(
+  draft: GameDraft,
+  field: PitchingDraftField,
+  value: number,
+  isTyped: boolean,
+): GameDraft {
+  const pitching = { ...draft.pitching, [field]: value };
+  if (field !== 'er' && field !== 'r') return { ...draft, pitching };
+  // Correcting a typing error in ER, such as 22 for 2, must also take back the rise of R.
+  const isTypingEarnedRuns = field === 'er' && isTyped;
+  const runs = isTypingEarnedRuns ? draft.confirmedRuns : pitching.r;
+  pitching.r = field === 'er' && value > runs ? value : runs;
+  return { ...draft, pitching, confirmedRuns: isTypingEarnedRuns ? runs : pitching.r };
 }
 
 export function reduceGameDraft(draft: GameDraft, action: GameDraftAction): GameDraft {
@@ -71,12 +92,8 @@ export function reduceGameDraft(draft: GameDraft, action: GameDraftAction): Game
       };
     case 'setBatting':
       return { ...draft, batting: { ...draft.batting, [action.field]: action.value } };
-    case 'setPitching': {
-      const pitching = { ...draft.pitching, [action.field]: action.value };
-      // Every earned run is a run. No other count corrects itself.
-      if (action.field === 'er' && pitching.er > pitching.r) pitching.r = pitching.er;
-      return { ...draft, pitching };
-    }
+    case 'setPitching':
+      return setPitchingCount(draft, action.field, action.value, action.isTyped);
     case 'addOutcome':
       return {
         ...draft,
@@ -122,5 +139,8 @@ export function parseGameDraft(
   };
   if (draft.isPitching && !areExtraOutsValid)
     errors['pitching.extraOuts'] = 'Enter 0, 1 or 2 outs.';
+  if (draft.isPitching && Number.isNaN(innings)) {
+    errors['pitching.outs'] = 'Enter whole innings. For 6.2, enter 6 here and 2 outs.';
+  }
   return { input, errors };
 }

@@ -12,7 +12,7 @@ import {
 import { isBattingFilled, isPitchingFilled } from './lines';
 import type { BattingField, Game, PitchingField } from './types';
 
-export const MAX_GAME_COUNT = 99;
+export const MAX_GAME_STAT_VALUE = 99;
 export const MAX_PITCH_COUNT = 299;
 const MAX_OPPONENT_LENGTH = 40;
 const MAX_NOTE_LENGTH = 2000;
@@ -33,9 +33,11 @@ export type GameErrors = FieldErrors<
 function findScoreErrors({ teamScore, oppScore }: GameInput): GameErrors {
   if (teamScore === null && oppScore === null) return {};
   const errors: GameErrors = {};
-  const message = describeCountRange(MAX_GAME_COUNT);
-  if (teamScore === null || !isCountInRange(teamScore, MAX_GAME_COUNT)) errors.teamScore = message;
-  if (oppScore === null || !isCountInRange(oppScore, MAX_GAME_COUNT)) errors.oppScore = message;
+  const message = describeCountRange(MAX_GAME_STAT_VALUE);
+  if (teamScore === null || !isCountInRange(teamScore, MAX_GAME_STAT_VALUE))
+    errors.teamScore = message;
+  if (oppScore === null || !isCountInRange(oppScore, MAX_GAME_STAT_VALUE))
+    errors.oppScore = message;
   return errors;
 }
 
@@ -44,8 +46,8 @@ export function findGameErrors(game: GameInput): GameErrors {
   const { batting, pitching } = game;
   const errors: GameErrors = {
     ...findScoreErrors(game),
-    ...(batting && prefixErrors('batting', findBattingErrors(batting, MAX_GAME_COUNT))),
-    ...(pitching && prefixErrors('pitching', findPitchingErrors(pitching, MAX_GAME_COUNT))),
+    ...(batting && prefixErrors('batting', findBattingErrors(batting, MAX_GAME_STAT_VALUE))),
+    ...(pitching && prefixErrors('pitching', findPitchingErrors(pitching, MAX_GAME_STAT_VALUE))),
   };
   if (!isCalendarDate(game.date)) errors.date = `Choose a real date in ${MIN_YEAR} or later.`;
   if (countCharacters(game.opponent) > MAX_OPPONENT_LENGTH) {

@@ -22,6 +22,15 @@ export type PastSeasonDraft = Partial<Record<PastSeasonField, string>> & {
   isPitching: boolean;
 };
 
+/** Taken as 0 when blank, these would distort the career's rates. */
+const FIELDS_REQUIRED_WITH_AT_BATS = ['batting.h'] as const;
+const FIELDS_REQUIRED_WITH_INNINGS = [
+  'pitching.h',
+  'pitching.er',
+  'pitching.bb',
+  'pitching.so',
+] as const;
+
 export function createPastSeasonDraft(season: PastSeason): PastSeasonDraft {
   const { year, gameCount, category, batting, pitching } = season;
   const draft: PastSeasonDraft = {
@@ -83,6 +92,13 @@ export function parsePastSeasonDraft(
     input.pitching.appearances = input.gameCount || 0;
   }
   const errors = findPastSeasonErrors(input, maxYear);
+  const requiredFields = [
+    ...(input.batting?.ab ? FIELDS_REQUIRED_WITH_AT_BATS : []),
+    ...(input.pitching?.outs ? FIELDS_REQUIRED_WITH_INNINGS : []),
+  ];
+  for (const field of requiredFields) {
+    if (isBlank(draft[field])) errors[field] = 'Enter this too, or 0 if there were none.';
+  }
   if (Number.isNaN(input.pitching?.outs)) {
     errors['pitching.outs'] = 'Enter innings like 42, 42.1 or 42.2.';
   }

@@ -18,7 +18,7 @@ import {
   type PitchingTotals,
 } from './types';
 
-const MAX_SEASON_COUNT = 9999;
+const MAX_SEASON_STAT_VALUE = 9999;
 const MAX_SEASON_GAME_COUNT = 999;
 const MAX_YEAR = 9999;
 
@@ -55,8 +55,8 @@ export function findPastSeasonErrors(
   maxYear = MAX_YEAR,
 ): PastSeasonErrors {
   const errors: PastSeasonErrors = {
-    ...(batting && prefixErrors('batting', findBattingErrors(batting, MAX_SEASON_COUNT))),
-    ...(pitching && prefixErrors('pitching', findPitchingErrors(pitching, MAX_SEASON_COUNT))),
+    ...(batting && prefixErrors('batting', findBattingErrors(batting, MAX_SEASON_STAT_VALUE))),
+    ...(pitching && prefixErrors('pitching', findPitchingErrors(pitching, MAX_SEASON_STAT_VALUE))),
     ...(pitching && prefixErrors('pitching', findRecordErrors(pitching, gameCount))),
   };
   if (!isCountInRange(year, maxYear) || year < MIN_YEAR) {

@@ -1,5 +1,5 @@
 import { isCalendarDate, MIN_YEAR, type CalendarDate } from '../calendar/calendarDate';
-import { describeCountRange, isCountInRange } from '../games/lineRules';
+import { describeCountRange, isCountInRange, prefixErrors } from '../games/lineRules';
 import type { FieldErrors } from '../text/fieldErrors';
 import { countCharacters } from '../text/textFormat';
 import type { PracticeItem } from './types';
@@ -33,9 +33,7 @@ export function findPracticeErrors({ date, items }: PracticeInput): FieldErrors<
     errors.items = `A session holds 1 to ${MAX_ITEM_COUNT} drills.`;
   }
   items.forEach((item, index) => {
-    for (const [field, message] of Object.entries(findItemErrors(item))) {
-      errors[`items.${index}.${field}`] = message;
-    }
+    Object.assign(errors, prefixErrors(`items.${index}`, findItemErrors(item)));
   });
   return errors;
 }

@@ -42,9 +42,14 @@ export function getDrillTotals(sessions: PracticeSession[]): DrillTotal[] {
 
 const getWeekStart = (date: CalendarDate): CalendarDate => addDays(date, -getWeekdayIndex(date));
 
-function filterByWeek(sessions: PracticeSession[], weekStart: CalendarDate): PracticeSession[] {
-  const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
-  return sessions.filter(({ date }) => date >= weekStart && date < nextWeekStart);
+/** Selects the sessions of the `dayCount` days that start on `firstDate`. */
+export function selectSessions(
+  sessions: PracticeSession[],
+  firstDate: CalendarDate,
+  dayCount: number,
+): PracticeSession[] {
+  const endDate = addDays(firstDate, dayCount);
+  return sessions.filter(({ date }) => date >= firstDate && date < endDate);
 }
 
 /** Returns `weekCount` Monday-to-Sunday weeks, oldest first, ending with the week of `today`. */
@@ -55,7 +60,7 @@ export function getWeeklyTotals(
 ): WeeklyTotal[] {
   return Array.from({ length: weekCount }, (_, index) => {
     const weekStart = addDays(getWeekStart(today), (index + 1 - weekCount) * DAYS_PER_WEEK);
-    const weekSessions = filterByWeek(sessions, weekStart);
+    const weekSessions = selectSessions(sessions, weekStart, DAYS_PER_WEEK);
     return {
       weekStart,
       totalMinutes: getTotalMinutes(weekSessions),
@@ -75,7 +80,7 @@ export function getWeeklyAverage(weeks: WeeklyTotal[], sessions: PracticeSession
 }
 
 export function getCurrentWeekMinutes(sessions: PracticeSession[], today: CalendarDate): number {
-  return getTotalMinutes(filterByWeek(sessions, getWeekStart(today)));
+  return getTotalMinutes(selectSessions(sessions, getWeekStart(today), DAYS_PER_WEEK));
 }
 
 export function getStreaks(sessions: PracticeSession[], today: CalendarDate): Streaks {

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { UnitSystem } from '../settings/types';
-import { convertToCentimetres, convertToFeetAndInches } from '../settings/units';
+import { convertToCentimeters, convertToFeetAndInches } from '../settings/units';
 import { parseDecimal, parseWholeNumber } from '../text/numberInput';
 import { findProfileErrors, type ProfileErrors } from './profileRules';
 import type { BattingHand, PlayerRole, Profile, ProfileInput, ThrowingHand } from './types';
@@ -12,7 +12,7 @@ export type ProfileDraft = {
   throws: ThrowingHand;
   role: PlayerRole;
   birthDate: CalendarDate | null;
-  centimetres: string;
+  centimeters: string;
   feet: string;
   inches: string;
 };
@@ -27,21 +27,21 @@ export function createProfileDraft(profile?: Profile): ProfileDraft {
     throws: profile?.throws ?? 'R',
     role: profile?.role ?? 'batter',
     birthDate: profile?.birthDate ?? null,
-    centimetres: String(profile?.heightCm ?? ''),
+    centimeters: String(profile?.heightCm ?? ''),
     feet: String(imperialHeight?.feet ?? ''),
     inches: String(imperialHeight?.inches ?? ''),
   };
 }
 
 function parseHeight(draft: ProfileDraft, units: UnitSystem, existing?: Profile): number {
-  if (units === 'metric') return parseDecimal(draft.centimetres.replace(/cm\s*$/i, '')) ?? NaN;
+  if (units === 'metric') return parseDecimal(draft.centimeters.replace(/cm\s*$/i, '')) ?? NaN;
 
   // Inches are shown rounded, so converting untouched fields back would change the stored height.
   const original = createProfileDraft(existing);
   if (existing && draft.feet === original.feet && draft.inches === original.inches) {
     return existing.heightCm;
   }
-  return convertToCentimetres({
+  return convertToCentimeters({
     feet: parseWholeNumber(draft.feet) ?? NaN,
     inches: parseDecimal(draft.inches.trim() || '0') ?? NaN,
   });

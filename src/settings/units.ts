@@ -15,7 +15,7 @@ export function convertToFeetAndInches(heightCm: number): FeetAndInches {
 }
 
 /** Rounds to one decimal. */
-export function convertToCentimetres({ feet, inches }: FeetAndInches): number {
+export function convertToCentimeters({ feet, inches }: FeetAndInches): number {
   return Math.round((feet * INCHES_PER_FOOT + inches) * CM_PER_INCH * 10) / 10;
 }
 
@@ -28,8 +28,4 @@ export function formatHeight(heightCm: number, units: UnitSystem): string {
 /** Returns the unrounded speed in the unit of `SPEED_UNIT_LABELS[units]`. */
 export function convertSpeed(speedKmh: number, units: UnitSystem): number {
   return units === 'metric' ? speedKmh : speedKmh / KM_PER_MILE;
-}
-
-export function formatSpeed(speedKmh: number, units: UnitSystem): string {
-  return `${Math.round(convertSpeed(speedKmh, units))} ${SPEED_UNIT_LABELS[units]}`;
 }

@@ -2,9 +2,7 @@ import { BATTING_LABELS } from '../games/fieldLabels';
 import type { BattingField } from '../games/types';
 import { formatInteger } from '../text/textFormat';
 import { countSingles, countTotalBases, formatBattingStats } from './battingStats';
-import type { StatDefinition } from './statDefinition';
-
-type Explanation = Pick<StatDefinition, 'definition' | 'formula' | 'reading'>;
+import type { Explanation, StatDefinition } from './statDefinition';
 
 function defineCount(field: BattingField, explanation: Explanation): StatDefinition {
   const { abbreviation, name } = BATTING_LABELS[field];

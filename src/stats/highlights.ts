@@ -22,7 +22,7 @@ type Milestone = { title: string; field: BattingField; count: number };
 
 const MIN_STREAK_LENGTH = 2;
 /** A first hit or RBI is technically a best, and is not worth announcing as one. */
-const MIN_ANNOUNCED_BEST = 2;
+const MIN_ANNOUNCED_BEST_VALUE = 2;
 
 const GAME_BESTS: GameBest[] = [
   {
@@ -125,7 +125,7 @@ export function findHighlights({ games, pastSeasons }: Career): Highlight[] {
 export function findNewHighlights(before: Career, after: Career, gameId: string): Highlight[] {
   const candidates = findHighlights(after).filter(
     ({ kind, value, games }) =>
-      (kind === 'milestone' || value >= MIN_ANNOUNCED_BEST) &&
+      (kind === 'milestone' || value >= MIN_ANNOUNCED_BEST_VALUE) &&
       games.some(({ id }) => id === gameId),
   );
   if (candidates.length === 0) return [];

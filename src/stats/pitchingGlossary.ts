@@ -3,9 +3,7 @@ import { OUTS_PER_INNING } from '../games/lines';
 import type { PitchingTotals } from '../games/types';
 import { formatInteger } from '../text/textFormat';
 import { formatPitchingStats } from './pitchingStats';
-import type { StatDefinition } from './statDefinition';
-
-type Explanation = Pick<StatDefinition, 'definition' | 'formula' | 'reading'>;
+import type { Explanation, StatDefinition } from './statDefinition';
 
 function defineCount(field: keyof PitchingTotals, explanation: Explanation): StatDefinition {
   const { abbreviation, name } = PITCHING_LABELS[field];

@@ -25,5 +25,5 @@ export function describeSeasonImpact(
   const before = stat.formatValue(stored);
   const after = stat.formatValue(addTotals([otherGames, sumTotals([game])]));
   const hasValueBefore = (game.batting ? stored.batting.ab : stored.pitching.outs) > 0;
-  return `${getYear(game.date)} ${stat.abbreviation} ${hasValueBefore ? `${before} → ${after}` : after}`;
+  return `${getYear(game.date)} ${stat.abbreviation} ${hasValueBefore && before !== after ? `${before} → ${after}` : after}`;
 }

@@ -8,3 +8,5 @@ export type StatDefinition = GlossaryEntry & {
   /** The formula with the player's own numbers. Absent for a plain count. */
   formatCalculation?(totals: StatTotals): string;
 };
+
+export type Explanation = Pick<GlossaryEntry, 'definition' | 'formula' | 'reading'>;

@@ -1,6 +1,6 @@
 import { isFinished } from '../analysis/analysisStatus';
 import { getFrameRate } from '../analysis/clipRules';
-import type { AnalysisOptions, FormAnalysis, PoseTrack } from '../analysis/types';
+import type { AnalysisOptions, FailureReason, FormAnalysis, PoseTrack } from '../analysis/types';
 import { compareNewestFirst, omitRecord, upsertRecord } from '../profiles/recordOrder';
 import { runAnalysis } from '../storage/services/analysisRun';
 import type { PickedClip } from '../storage/services/clipImport';
@@ -14,9 +14,11 @@ import { updateProfileRecords } from './updateProfileRecords';
 export type AnalysisSlice = FormMediaSlice & {
   /** The whole percentage of each queued or running analysis, of any profile, by id. */
   analysisProgress: Record<string, number>;
+  /** Why the last re-run of a done analysis gave no new result, by id. */
+  rerunFailures: Partial<Record<string, FailureReason>>;
   /** Stores `clip` as a queued analysis of the active profile. Resolves before it runs. */
   addAnalysis(clip: PickedClip, options: AnalysisOptions): Promise<FormAnalysis>;
-  /** Queues `analysis` again. Cancelling the new run of a done analysis restores its result. */
+  /** Queues `analysis` again. A done analysis keeps its result unless the new run succeeds. */
   rerunAnalysis(analysis: FormAnalysis, options?: AnalysisOptions): Promise<void>;
   /** Never rejects. */
   cancelAnalysis(analysisId: string): Promise<void>;
@@ -50,6 +52,25 @@ export function createAnalysisSlice(context: SliceContext): AnalysisSlice {
     return isUpdated;
   }
 
+  /** The status of a re-run is published without being stored, so the stored result stays intact. */
+  async function recordStatus(
+    analysis: FormAnalysis,
+    previous: FormAnalysis | null,
+  ): Promise<boolean> {
+    if (!previous) return updateAnalysis(analysis);
+    publishAnalysis(analysis);
+    return true;
+  }
+
+  function setRerunFailure(analysisId: string, reason: FailureReason | undefined): void {
+    set(state => ({ rerunFailures: { ...state.rerunFailures, [analysisId]: reason } }));
+  }
+
+  function restoreResult(previous: FormAnalysis, reason: FailureReason): void {
+    setRerunFailure(previous.id, reason);
+    publishAnalysis(previous);
+  }
+
   /** A `percent` of `null` removes the entry. */
   function setProgress(analysisId: string, percent: number | null): void {
     const { [analysisId]: currentPercent, ...others } = get().analysisProgress;
@@ -57,36 +78,46 @@ export function createAnalysisSlice(context: SliceContext): AnalysisSlice {
     set({ analysisProgress: percent === null ? others : { ...others, [analysisId]: percent } });
   }
 
-  async function runJob(queued: FormAnalysis, whenCancelled: FormAnalysis, signal: AbortSignal) {
+  /** `previous` is the finished result of a re-run. It stays stored until a new result replaces it. */
+  async function runJob(
+    queued: FormAnalysis,
+    previous: FormAnalysis | null,
+    signal: AbortSignal,
+  ): Promise<void> {
     const thumbnailName = media.reserveFileName('jpg');
-    const onProgress = (fraction: number) => setProgress(queued.id, Math.floor(fraction * 100));
+    const onProgress = (fraction: number): void =>
+      setProgress(queued.id, Math.floor(fraction * 100));
     try {
-      const isRunning = !signal.aborted && (await updateAnalysis({ ...queued, status: 'running' }));
+      const isRunning =
+        !signal.aborted && (await recordStatus({ ...queued, status: 'running' }, previous));
       const request = { analysis: queued, thumbnailName, onProgress, signal };
       const result = isRunning ? await runAnalysis(dependencies, request) : null;
-      if (result === null || signal.aborted) await updateAnalysis(whenCancelled);
-      else if ((await updateAnalysis(result.analysis, result.track)) && result.track) {
+      if (result === null || signal.aborted) {
+        await updateAnalysis(previous ?? { ...queued, status: 'cancelled' });
+      } else if (previous && result.analysis.failureReason) {
+        restoreResult(previous, result.analysis.failureReason);
+      } else if ((await updateAnalysis(result.analysis, result.track)) && result.track) {
         get().trackEvent('analysis_completed');
       }
     } catch {
-      // A write failed. `resolveStatus` presents the row as interrupted once its progress is removed.
+      // A write failed. `resolveStatus` presents a first run as interrupted once its progress is removed.
+      if (previous) restoreResult(previous, 'interrupted');
     }
     setProgress(queued.id, null);
     await media.releaseFileNames([thumbnailName]);
   }
 
-  /** `queued` must be stored already. */
-  function startJob(queued: FormAnalysis, previous?: FormAnalysis): void {
-    const whenCancelled: FormAnalysis =
-      previous && isFinished(previous) ? previous : { ...queued, status: 'cancelled' };
+  function startJob(queued: FormAnalysis, previous: FormAnalysis | null): void {
     setProgress(queued.id, 0);
+    setRerunFailure(queued.id, undefined);
     publishAnalysis(queued);
-    queue.enqueue(queued, signal => runJob(queued, whenCancelled, signal));
+    queue.enqueue(queued, signal => runJob(queued, previous, signal));
   }
 
   return {
     ...createFormMediaSlice(context, media, updateAnalysis),
     analysisProgress: {},
+    rerunFailures: {},
 
     async addAnalysis({ videoName, thumbnailName, videoInfo }, options) {
       const analysis: FormAnalysis = {
@@ -103,14 +134,15 @@ export function createAnalysisSlice(context: SliceContext): AnalysisSlice {
         frameCount: videoInfo.frameTimestampsMs.length,
       };
       await repository.save(analysis);
-      startJob(analysis);
+      startJob(analysis, null);
       return analysis;
     },
 
     async rerunAnalysis(analysis, options) {
       if (analysis.id in get().analysisProgress) return;
       const queued = { ...analysis, ...options, ...QUEUED_FIELDS };
-      if (await repository.update(queued)) startJob(queued, analysis);
+      if (isFinished(analysis)) startJob(queued, analysis);
+      else if (await repository.update(queued)) startJob(queued, null);
     },
 
     cancelAnalysis: analysisId => queue.cancel(job => job.id === analysisId),

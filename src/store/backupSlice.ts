@@ -1,6 +1,7 @@
 import type { Backup } from '../storage/backup/backupFormat';
 import { createExportService } from '../storage/services/exportService';
 import { createImportService, type ImportPreview } from '../storage/services/importService';
+import { removeSharedFiles } from '../storage/sharedFiles';
 import { commitRecordChange } from './commitRecordChange';
 import { createDeletionSlice, type DeletionSlice } from './deletionSlice';
 import { requireActiveProfile } from './profileSlice';
@@ -12,6 +13,8 @@ export type BackupSlice = DeletionSlice & {
   /** Lets the user pick a file, and validates it. Resolves with `null` when the user cancels. */
   pickBackup(): Promise<ImportPreview | null>;
   importBackup(backup: Backup): Promise<void>;
+  /** Removes the exports and photos that were written for the share sheet, except a recent export. */
+  removeSharedFiles(): Promise<void>;
 };
 
 export function createBackupSlice(context: SliceContext): BackupSlice {
@@ -33,11 +36,14 @@ export function createBackupSlice(context: SliceContext): BackupSlice {
       const path = await exportService.writeExportFile(settings, now);
       const result = await shareSheet.shareFile(path, 'application/json');
       if (result === 'shared') {
-        await get().updateSettings({ lastExportedAt: now.toISOString() });
+        await get().recordSettings({ lastExportedAt: clock.now().toISOString() });
         get().trackEvent('data_exported');
       }
       return result;
     },
+
+    removeSharedFiles: () =>
+      removeSharedFiles(fileSystem, get().settings.lastExportedAt, clock.now()),
 
     async pickBackup() {
       const document = await documentPicker.pickDocument();

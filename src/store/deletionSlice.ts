@@ -1,11 +1,10 @@
 import type { Profile } from '../profiles/types';
 import { DEFAULT_PREFERENCES, DEFAULT_SETTINGS } from '../settings/types';
 import { NO_RECORDS } from '../storage/repository';
-import { removeSharedFiles } from '../storage/sharedFiles';
 import { commitRecordChange } from './commitRecordChange';
 import type { SliceContext } from './types';
 
-/** Both actions also remove the last shared file from the cache, since it can hold the same records. */
+/** Both actions also remove the shared files from the cache, since they can hold the same records. */
 export type DeletionSlice = {
   /** Removes the profile with its records and media files. */
   deleteProfile(profile: Profile): Promise<void>;
@@ -14,7 +13,7 @@ export type DeletionSlice = {
 };
 
 export function createDeletionSlice(context: SliceContext): DeletionSlice {
-  const { get, dependencies, repositories } = context;
+  const { get, repositories } = context;
   return {
     async deleteProfile(profile) {
       const { activeProfile, profiles } = get();
@@ -22,7 +21,7 @@ export function createDeletionSlice(context: SliceContext): DeletionSlice {
         activeProfile?.id === profile.id
           ? profiles.find(({ id }) => id !== profile.id)
           : activeProfile;
-      await removeSharedFiles(dependencies.fileSystem);
+      await get().removeSharedFiles();
       await commitRecordChange(context, {
         profileId: profile.id,
         preferences: { activeProfileId: nextProfile?.id ?? null },
@@ -34,7 +33,7 @@ export function createDeletionSlice(context: SliceContext): DeletionSlice {
       // The records go last: until then Settings is still shown, and the user can retry a failure.
       await get().discardAnswer();
       await get().deleteModel();
-      await removeSharedFiles(dependencies.fileSystem);
+      await get().removeSharedFiles();
       await commitRecordChange(context, {
         preferences: DEFAULT_PREFERENCES,
         write: () =>

@@ -30,6 +30,10 @@ export function createLaunchSlice(context: SliceContext): LaunchSlice {
         await get().reloadProfiles();
         await get().restoreModel();
         set({ launchStatus: 'ready' });
+        // A failure only leaves files in the cache until the next launch.
+        get()
+          .removeSharedFiles()
+          .catch(() => undefined);
       } catch (error) {
         set({ launchStatus: 'failed', launchError: error });
       }

@@ -34,23 +34,13 @@ export function createModelSlice({ set, get, dependencies }: SliceContext): Mode
   const enqueueCommand = createTaskQueue();
   let activeDownload: { controller: AbortController; completion: Promise<void> } | null = null;
 
-  async function recordModelSettings(changes: Partial<ModelSettings>): Promise<void> {
-    try {
-      await get().updateSettings(changes);
-    } catch {
-      // A full disk fails this write too, and the user must still see the state. The files are
-      // the source of truth, and `restoreModel` reads them at the next launch.
-      set(state => ({ settings: { ...state.settings, ...changes } }));
-    }
-  }
-
   async function recordFailure(failure: DownloadFailure): Promise<void> {
-    await recordModelSettings({ modelState: 'error' });
+    await get().recordSettings({ modelState: 'error' });
     set({ downloadStatus: { phase: 'failed', failure } });
   }
 
   async function recordReady(): Promise<void> {
-    await recordModelSettings({
+    await get().recordSettings({
       ...NO_MODEL,
       modelState: 'ready',
       modelBytesDone: modelSource.sizeBytes,
@@ -62,7 +52,7 @@ export function createModelSlice({ set, get, dependencies }: SliceContext): Mode
       const failure = await downloadModel(dependencies, {
         signal,
         onStatus: downloadStatus => set({ downloadStatus }),
-        onProgress: modelBytesDone => recordModelSettings({ modelBytesDone }),
+        onProgress: modelBytesDone => get().recordSettings({ modelBytesDone }),
       });
       if (failure) return await recordFailure(failure);
       if (await isModelInstalled(fileSystem, modelSource)) await recordReady();
@@ -88,7 +78,7 @@ export function createModelSlice({ set, get, dependencies }: SliceContext): Mode
 
   async function removeModelFiles(): Promise<void> {
     await fileSystem.remove(getModelPaths(fileSystem, modelSource).directory);
-    await recordModelSettings(NO_MODEL);
+    await get().recordSettings(NO_MODEL);
     set({ downloadStatus: IDLE });
   }
 
@@ -124,7 +114,7 @@ export function createModelSlice({ set, get, dependencies }: SliceContext): Mode
     startModelDownload: () =>
       enqueueCommand(async () => {
         if (activeDownload || get().settings.modelState === 'ready') return;
-        await recordModelSettings({ modelState: 'downloading', isModelDownloadPaused: false });
+        await get().recordSettings({ modelState: 'downloading', isModelDownloadPaused: false });
         beginDownload();
       }),
 
@@ -132,7 +122,7 @@ export function createModelSlice({ set, get, dependencies }: SliceContext): Mode
       enqueueCommand(async () => {
         await stopDownload();
         if (get().settings.modelState !== 'downloading') return;
-        await recordModelSettings({ isModelDownloadPaused: true });
+        await get().recordSettings({ isModelDownloadPaused: true });
       }),
 
     deleteModel: () =>

@@ -23,12 +23,18 @@ export type SettingsSlice = {
   settings: Settings;
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
+  /** For settings that report something that has happened: the state changes even if a full disk fails the write. */
+  recordSettings(changes: Partial<Settings>): Promise<void>;
   /** Does nothing before opt-in. Never throws, and never delays the caller. */
   trackEvent(name: AnalyticsEvent): void;
 };
 
 export function createSettingsSlice(context: SliceContext): SettingsSlice {
   const { set, get, dependencies, repositories } = context;
+
+  function applySettings(changes: Partial<Settings>): void {
+    set(state => ({ settings: { ...state.settings, ...changes } }));
+  }
 
   async function sendEvent(name: AnalyticsEvent): Promise<void> {
     try {
@@ -49,8 +55,13 @@ export function createSettingsSlice(context: SliceContext): SettingsSlice {
 
     async updateSettings(changes) {
       await repositories.settings.save(changes);
-      set(state => ({ settings: { ...state.settings, ...changes } }));
+      applySettings(changes);
     },
+
+    recordSettings: changes =>
+      get()
+        .updateSettings(changes)
+        .catch(() => applySettings(changes)),
 
     trackEvent(name) {
       if (get().settings.analyticsEnabled) void sendEvent(name);

@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 import { radii } from './measures';
 import type { Palette } from './palettes';
 
-/** A bordered sheet of paper that lies on the page. */
+/** The background, border and shadow of a raised surface. */
 export function createPaperStyle(colors: Palette, borderRadius = radii.card): ViewStyle {
   return {
     backgroundColor: colors.surface,

@@ -1,3 +1,4 @@
+import type { Point } from '../../../src/analysis/geometry';
 import type { AnalysisKind } from '../../../src/analysis/types';
 import { createGradient, fillEllipse, strokePath, tracePath, type Context } from './shapes';
 
@@ -50,7 +51,8 @@ function drawOutfield(context: Context): void {
   }
 }
 
-const toPoints = (coordinates: [number, number][]) => coordinates.map(([x, y]) => ({ x, y }));
+const toPoints = (coordinates: [number, number][]): Point[] =>
+  coordinates.map(([x, y]) => ({ x, y }));
 
 // prettier-ignore
 const BATTERS_BOX = toPoints([[-0.74, -0.16], [0.68, -0.16], [0.84, 0.2], [-0.9, 0.2], [-0.74, -0.16]]);

@@ -40,7 +40,7 @@ export function buildFigure(pose: RigPose): Figure {
 
   const leftFoot = getDirection(28 + hipYawDeg * 0.8);
   const rightFoot = getDirection(hipYawDeg * 1.6 - 22, -heelElevationDeg * 0.7);
-  const getSolePoint = (ankle: Vector, foot: Vector, distance: number) =>
+  const getSolePoint = (ankle: Vector, foot: Vector, distance: number): Vector =>
     addVectors(addVectors(ankle, [0, -0.04, 0]), foot, distance);
 
   return {

@@ -176,10 +176,10 @@ function interpolateChannel(keyframes: Animation[keyof RigPose], timeMs: number)
 
   const durationMs = end[0] - start[0];
   const s = (timeMs - start[0]) / durationMs;
-  const interpolateAxis = (axis: 1 | 2 | 3) => {
+  const interpolateAxis = (axis: 1 | 2 | 3): number => {
     // The harmonic mean of the adjacent slopes keeps the spline from overshooting a keyframe.
     const change = end[axis] - start[axis];
-    const getTangent = (from?: typeof start, to?: typeof start) => {
+    const getTangent = (from?: typeof start, to?: typeof start): number => {
       const adjacent = from && to ? ((to[axis] - from[axis]) / (to[0] - from[0])) * durationMs : 0;
       return adjacent * change > 0 ? (2 * adjacent * change) / (adjacent + change) : 0;
     };

@@ -17,6 +17,7 @@ import {
   interpolateVectors,
   normalizeVector,
   subtractVectors,
+  type Vector,
 } from './vector';
 
 export type Appearance = { jersey: Material; cap: Material; skin: Material };
@@ -54,7 +55,7 @@ function drawTorso(context: Context, figure: Figure, { jersey, skin }: Appearanc
   });
   const leftWaist = toWaist(leftHip);
   const rightWaist = toWaist(rightHip);
-  const fillRoundedPolygon = (points: Point[], radius: number, [light, shade]: Material) => {
+  const fillRoundedPolygon = (points: Point[], radius: number, [light, shade]: Material): void => {
     const fill = createGradient(context, leftShoulder, rightShoulder, [light, light, shade]);
     strokePath(context, [...points, ...points.slice(0, 1)], 2 * radius, fill);
     context.fillStyle = fill;
@@ -72,7 +73,7 @@ function drawTorso(context: Context, figure: Figure, { jersey, skin }: Appearanc
   const beltEnds = [-0.22, 1.22].map(fraction => interpolatePoint(leftWaist, rightWaist, fraction));
   strokePath(context, beltEnds, 0.034, SHOES[0]);
 
-  const getPlacketPoint = (fraction: number) =>
+  const getPlacketPoint = (fraction: number): Point =>
     projectVector(
       addVectors(
         interpolateVectors(figure.pelvis, figure.neck, fraction),
@@ -91,7 +92,7 @@ function drawTorso(context: Context, figure: Figure, { jersey, skin }: Appearanc
 function drawHead(context: Context, { head, headYawDeg }: Figure, appearance: Appearance): void {
   const { skin, cap } = appearance;
   const center = projectVector(head);
-  const getFacePoint = (yawDeg: number, pitchDeg: number, radius = 0.088) =>
+  const getFacePoint = (yawDeg: number, pitchDeg: number, radius = 0.088): Point =>
     projectVector(addVectors(head, getDirection(headYawDeg + yawDeg, pitchDeg), radius));
 
   fillEllipse(context, { x: center.x - 0.014, y: center.y - 0.012 }, [0.086, 0.092], HAIR_COLOR);
@@ -119,7 +120,12 @@ function drawHead(context: Context, { head, headYawDeg }: Figure, appearance: Ap
   fillEllipse(context, { x: getFacePoint(0, 0, 0.07).x, y: brimY - 0.043 }, [0.016], TRIM_COLOR);
 }
 
-function drawArm(context: Context, { joints }: Figure, side: WristSide, appearance: Appearance) {
+function drawArm(
+  context: Context,
+  { joints }: Figure,
+  side: WristSide,
+  appearance: Appearance,
+): void {
   const shoulder = projectVector(joints[`${side}Shoulder`]);
   const elbow = projectVector(joints[`${side}Elbow`]);
   const wrist = projectVector(joints[`${side}Wrist`]);
@@ -130,7 +136,7 @@ function drawArm(context: Context, { joints }: Figure, side: WristSide, appearan
   fillLimb(context, [elbow, wrist], [0.043, 0.029], appearance.skin);
 }
 
-function getHandPosition({ joints }: Figure, side: WristSide) {
+function getHandPosition({ joints }: Figure, side: WristSide): Vector {
   const wrist = joints[`${side}Wrist`];
   return addVectors(wrist, normalizeVector(subtractVectors(wrist, joints[`${side}Elbow`])), 0.045);
 }
@@ -141,7 +147,7 @@ function drawBat(context: Context, figure: Figure): void {
     getHandPosition(figure, 'right'),
     0.5,
   );
-  const getBatPoint = (distance: number) =>
+  const getBatPoint = (distance: number): Point =>
     projectVector(addVectors(grip, figure.batDirection, distance));
   fillEllipse(context, getBatPoint(-0.11), [0.022], SHOES[0]);
   fillLimb(context, [getBatPoint(0.16), getBatPoint(0.48)], [0.015, 0.031], WOOD);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-/** The app's picture. It has the same colours in both themes, like the icon made from assets/notebook.svg. */
+/** The app's illustration. It has the same colours in both themes, like the icon made from assets/notebook.svg. */
 export function NotebookArt({ size }: { size: number }): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 200 200" aria-hidden>

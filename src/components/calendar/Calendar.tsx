@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '../../analysis/geometry';
 import { getDateParts, MIN_YEAR, type CalendarDate } from '../../calendar/calendarDate';
 import { getMonthName } from '../../calendar/dateFormat';
 import { sizes, spacing } from '../../theme/measures';
@@ -61,7 +62,7 @@ export function Calendar({
   const title = view === 'months' ? String(year) : `${getMonthName(month)} ${year}`;
 
   function showMonth(index: number, nextView = view): void {
-    setMonthIndex(Math.max(firstMonthIndex, Math.min(lastMonthIndex, index)));
+    setMonthIndex(clamp(index, firstMonthIndex, lastMonthIndex));
     setView(nextView);
   }
 

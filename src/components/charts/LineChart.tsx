@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
+import { clamp } from '../../analysis/geometry';
 import { spacing } from '../../theme/measures';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -47,7 +48,7 @@ export function LineChart(props: Props): ReactElement {
 
   function handleTouch(event: GestureResponderEvent): void {
     const fraction = (event.nativeEvent.locationX - INSET) / (width - 2 * INSET);
-    setTouchedIndex(Math.round(Math.min(1, Math.max(0, fraction)) * lastIndex));
+    setTouchedIndex(Math.round(clamp(fraction, 0, 1) * lastIndex));
   }
 
   const shownIndex = Math.min(touchedIndex ?? lastIndex, lastIndex);

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import type { AsyncValue } from './useAsyncValue';
+import type { AsyncValue } from '../useAsyncValue';
 
 /** Shown until a clip has loaded: a spinner, or the failure with a retry. */
 export function ClipLoadingView({ state }: { state: AsyncValue<unknown> }): ReactElement {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from '../../analysis/playerLayout';
+import { clamp } from '../../analysis/geometry';
 import { radii, sizes } from '../../theme/measures';
 import { createThemedStyles } from '../../theme/useTheme';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-import { getDistance, getMidpoint, type Point } from '../../analysis/geometry';
+import { clamp, getDistance, getMidpoint, type Point } from '../../analysis/geometry';
 import { LANDMARK_INDEX, type JointName } from '../../analysis/landmarks';
-import { clamp, projectPoint, type Rectangle } from '../../analysis/playerLayout';
+import { projectPoint, type Rectangle } from '../../analysis/playerLayout';
 import type { Landmark } from '../../platform/PoseEstimator';
 import { mediaColors } from './mediaColors';
 

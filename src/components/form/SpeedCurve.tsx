@@ -7,6 +7,7 @@ import {
   type ClipTimeline,
 } from '../../analysis/clipTimeline';
 import { interpolateNumber } from '../../analysis/geometry';
+import type { Point } from '../../analysis/geometry';
 import { findMaximum, findNeighbors } from '../../analysis/timeSeries';
 import { useTheme } from '../../theme/useTheme';
 import { buildLinePaths } from '../charts/linePaths';
@@ -39,11 +40,11 @@ export const SpeedCurve = memo(function SpeedCurve(props: Props): ReactElement {
     : [];
   const maxSpeed = findMaximum([...speeds, ...otherSpeeds], speed => speed ?? 0) || 1;
 
-  const toPosition = (speed: number, index: number) => ({
+  const toPosition = (speed: number, index: number): Point => ({
     x: (width * index) / Math.max(1, speeds.length - 1),
     y: HEIGHT - (speed / maxSpeed) * (HEIGHT - MARKER_RADIUS - 1),
   });
-  const buildPaths = (values: (number | null)[]) =>
+  const buildPaths = (values: (number | null)[]): { line: string; area: string } =>
     buildLinePaths(
       values.map((speed, index) => (speed === null ? null : toPosition(speed, index))),
       HEIGHT,

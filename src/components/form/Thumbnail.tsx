@@ -6,7 +6,7 @@ import { useAppStore } from '../../store/useAppStore';
 import { mediaColors } from './mediaColors';
 import { PlayerArt } from './PlayerArt';
 import { Skeleton } from './Skeleton';
-import { useAsyncValue } from './useAsyncValue';
+import { useAsyncValue } from '../useAsyncValue';
 
 /** Fills its parent with the clip's picture, or with a drawing when that is missing. */
 export function Thumbnail({ analysis }: { analysis: FormAnalysis }): ReactElement {

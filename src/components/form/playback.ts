@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import { getPeakFrameIndex, type ClipTimeline } from '../../analysis/clipTimeline';
-import { clamp } from '../../analysis/playerLayout';
+import { clamp } from '../../analysis/geometry';
 
 type PlaybackState = {
   frameIndex: number;

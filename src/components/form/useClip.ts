@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import type { FinishedAnalysis } from '../../analysis/analysisStatus';
 import { createClipTimeline, type ClipTimeline } from '../../analysis/clipTimeline';
 import { useAppStore } from '../../store/useAppStore';
-import { useAsyncValue, type AsyncValue } from './useAsyncValue';
+import { useAsyncValue, type AsyncValue } from '../useAsyncValue';
 
 /** An imported analysis can lack its poses, its video, or both. */
 export type Clip = { timeline: ClipTimeline | null; videoUri: string | null };

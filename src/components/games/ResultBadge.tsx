@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../icons/Icon';
 import type { IconName } from '../icons/iconPaths';
 
-const LOOKS = {
+const VARIANT_STYLES = {
   W: { background: 'primaryContainer', color: 'primary' },
   L: { background: 'errorContainer', color: 'error' },
   T: { background: 'border', color: 'text' },
@@ -17,7 +17,7 @@ type Props = { result: GameResult | null; fallbackIcon?: IconName };
 
 export function ResultBadge({ result, fallbackIcon = 'baseball' }: Props): ReactElement {
   const { colors } = useTheme();
-  const { background, color } = LOOKS[result ?? 'T'];
+  const { background, color } = VARIANT_STYLES[result ?? 'T'];
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor: colors[background] }]}>
       {result ? (

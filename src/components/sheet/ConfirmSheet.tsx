@@ -23,8 +23,8 @@ export function ConfirmSheet(props: Props): ReactElement {
     <SheetFrame
       title={title}
       errorMessage={errorMessage}
-      canSwipeToClose
-      onRequestClose={closeSheet}
+      canSwipeToClose={!isRunning}
+      onRequestClose={() => !isRunning && closeSheet()}
       footer={
         <>
           <Button
@@ -33,7 +33,12 @@ export function ConfirmSheet(props: Props): ReactElement {
             isBusy={isRunning}
             onPress={() => run(() => onConfirm().then(closeSheet))}
           />
-          <Button variant="secondary" label={cancelLabel} onPress={closeSheet} />
+          <Button
+            variant="secondary"
+            label={cancelLabel}
+            disabled={isRunning}
+            onPress={closeSheet}
+          />
         </>
       }
     >

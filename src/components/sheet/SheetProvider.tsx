@@ -9,6 +9,8 @@ import {
   type SetStateAction,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { hideToast } from '../toast';
+import { TouchGuard } from '../TouchGuard';
 import { OpenSheetContext, SheetEntryContext } from './sheetContexts';
 
 type Entry = { id: number; element: ReactElement; isClosing: boolean };
@@ -41,6 +43,7 @@ function SheetLayer({ entry, isActive, setEntries }: LayerProps): ReactElement {
   return (
     <View aria-hidden={!isActive} collapsable={false} style={StyleSheet.absoluteFill}>
       <SheetEntryContext value={context}>{element}</SheetEntryContext>
+      <TouchGuard />
     </View>
   );
 }
@@ -58,6 +61,7 @@ export function SheetProvider({ children }: PropsWithChildren): ReactElement {
   const openSheet = useCallback((element: ReactElement) => {
     const entry = { id: nextId.current++, element, isClosing: false };
     Keyboard.dismiss();
+    hideToast();
     // A double tap must not stack two copies of one sheet.
     setEntries(current =>
       findTopEntry(current)?.element.type === element.type ? current : [...current, entry],

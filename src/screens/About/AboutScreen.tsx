@@ -12,12 +12,12 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { StackHeader } from '../../components/StackHeader';
 import type { StackScreenProps } from '../../navigationTypes';
 import { spacing } from '../../theme/measures';
-import { LICENCE_GROUPS, type LicenceGroup } from './licences';
+import { LICENSE_GROUPS, type LicenseGroup } from './licenses';
 
-function LicenceCard({ group }: { group: LicenceGroup }): ReactElement {
+function LicenseCard({ group }: { group: LicenseGroup }): ReactElement {
   return (
     <Card>
-      <SectionHeader title={group.title} detail={group.licenceName} />
+      <SectionHeader title={group.title} detail={group.licenseName} />
       {group.works.map(({ name, copyrightHolder }) => (
         <View key={name}>
           <AppText variant="bodyStrong">{name}</AppText>
@@ -59,8 +59,8 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactEle
           No account needed, and your records stay on your phone. Inningbook is built on the work
           below.
         </AppText>
-        {LICENCE_GROUPS.map(group => (
-          <LicenceCard key={group.title} group={group} />
+        {LICENSE_GROUPS.map(group => (
+          <LicenseCard key={group.title} group={group} />
         ))}
       </ScreenScrollView>
     </Screen>

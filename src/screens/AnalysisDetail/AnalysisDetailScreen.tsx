@@ -31,8 +31,8 @@ export function AnalysisDetailScreen({
 
   if (isDeleted) return <Screen />;
 
-  const confirmDeletion = () => openSheet(<DeleteClipSheet analysis={analysis} />);
-  const openComparison = (otherAnalysisId: string) =>
+  const confirmDeletion = (): void => openSheet(<DeleteClipSheet analysis={analysis} />);
+  const openComparison = (otherAnalysisId: string): void =>
     navigation.navigate('CompareClips', { analysisId, otherAnalysisId });
   const isStopped = !isFinished(analysis) && !isInProgress(analysis);
 

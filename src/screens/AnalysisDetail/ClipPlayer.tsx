@@ -15,7 +15,7 @@ import { MediaBadge } from '../../components/form/MediaBadge';
 import { OverlayToggle } from '../../components/form/OverlayToggle';
 import { createPlayback, type Playback } from '../../components/form/playback';
 import { PlaybackControls } from '../../components/form/PlaybackControls';
-import { useContentWidth } from '../../components/form/useContentWidth';
+import { useContentWidth } from '../../components/useContentWidth';
 import { usePauseOnBlur } from '../../components/form/usePauseOnBlur';
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { SequenceSheet } from '../../sheets/form/SequenceSheet';

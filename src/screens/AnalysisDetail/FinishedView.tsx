@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findComparableAnalyses, type FinishedAnalysis } from '../../analysis/analysisStatus';
-import { KIND_PLURAL_LABELS, LOW_FRAME_RATE_MESSAGE } from '../../analysis/analysisText';
+import {
+  FAILURE_MESSAGES,
+  KIND_PLURAL_LABELS,
+  LOW_FRAME_RATE_MESSAGE,
+} from '../../analysis/analysisText';
 import { hasLowFrameRate } from '../../analysis/clipRules';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -24,6 +28,7 @@ export function FinishedView({ analysis, onCompare }: Props): ReactElement {
   const openSheet = useOpenSheet();
   const openRerunSheet = useOpenRerunSheet(analysis);
   const analyses = useAppStore(state => state.formAnalyses);
+  const rerunFailure = useAppStore(state => state.rerunFailures[analysis.id]);
   const clip = useClip(analysis);
   if (clip.status !== 'loaded') return <ClipLoadingView state={clip} />;
 
@@ -32,6 +37,13 @@ export function FinishedView({ analysis, onCompare }: Props): ReactElement {
   const comparableAnalyses = findComparableAnalyses(analyses, analysis);
   return (
     <>
+      {rerunFailure && (
+        <Notice
+          tone="error"
+          title="The earlier result is kept"
+          message={FAILURE_MESSAGES[rerunFailure]}
+        />
+      )}
       {timeline ? (
         <ClipPlayer analysis={analysis} timeline={timeline} videoUri={videoUri} />
       ) : (

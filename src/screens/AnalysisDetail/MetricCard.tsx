@@ -46,7 +46,7 @@ export function MetricCard(props: Props): ReactElement {
   const changeLines = describeChange(analysis.metrics, previousMetrics, metricKey, units);
   const isColumn = layout === 'column';
 
-  const openGlossary = () =>
+  const openGlossary = (): void =>
     openSheet(<GlossarySheet entry={entry} example={{ title: `This ${analysis.kind}`, value }} />);
 
   const label = (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { findComparableAnalyses, type FinishedAnalysis } from '../../analysis/analysisStatus';
 import { METRIC_KEYS, type MetricKey } from '../../analysis/metricDisplay';
-import { useContentWidth } from '../../components/form/useContentWidth';
+import { useContentWidth } from '../../components/useContentWidth';
 import { useAppStore } from '../../store/useAppStore';
 import { spacing } from '../../theme/measures';
 import { MetricCard } from './MetricCard';

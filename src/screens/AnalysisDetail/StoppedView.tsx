@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FAILURE_MESSAGES, STATUS_LABELS } from '../../analysis/analysisText';
 import type { FormAnalysis } from '../../analysis/types';
 import { Button } from '../../components/Button';
-import { useAsyncValue } from '../../components/form/useAsyncValue';
+import { useAsyncValue } from '../../components/useAsyncValue';
 import { Notice } from '../../components/Notice';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useAppStore } from '../../store/useAppStore';

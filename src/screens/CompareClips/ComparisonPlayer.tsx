@@ -15,7 +15,7 @@ import { ClipStage } from '../../components/form/ClipStage';
 import { OverlayToggle } from '../../components/form/OverlayToggle';
 import type { Playback } from '../../components/form/playback';
 import { PlaybackControls } from '../../components/form/PlaybackControls';
-import { useContentWidth } from '../../components/form/useContentWidth';
+import { useContentWidth } from '../../components/useContentWidth';
 import { IconButton } from '../../components/IconButton';
 import { spacing } from '../../theme/measures';
 import { useTheme } from '../../theme/useTheme';
@@ -74,7 +74,7 @@ export function ComparisonPlayer({ clip, otherClip }: Props): ReactElement {
   // Android draws each video on a surface that its stage cannot clip, so two zoomed ones would overlap.
   const stageProps = { size, isOverlayVisible, isZoomDisabled: Platform.OS === 'android' };
   const hasVideo = clip.videoUri !== null || otherClip.videoUri !== null;
-  const jumpToPeak = () => playback.getState().seekToFrame(getPeakFrameIndex(timeline));
+  const jumpToPeak = (): void => playback.getState().seekToFrame(getPeakFrameIndex(timeline));
 
   return (
     <View style={styles.player}>

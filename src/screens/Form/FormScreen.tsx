@@ -6,7 +6,7 @@ import { ANALYSIS_KINDS, type AnalysisKind } from '../../analysis/types';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
-import { useContentWidth } from '../../components/form/useContentWidth';
+import { useContentWidth } from '../../components/useContentWidth';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView, useContentPadding } from '../../components/ScreenScrollView';

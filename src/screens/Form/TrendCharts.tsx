@@ -39,8 +39,8 @@ function MetricChart({
   if (measuredValues.length === 0) return null;
 
   const mean = measuredValues.reduce((sum, value) => sum + value) / measuredValues.length;
-  const formatValue = (value: number | null) => formatDisplayValue(value, metricKey, units);
-  const describePoint = (index: number) => {
+  const formatValue = (value: number | null): string => formatDisplayValue(value, metricKey, units);
+  const describePoint = (index: number): { label: string; value: string } => {
     const analysis = analyses[index];
     return {
       label: analysis ? formatAnalysisDate(analysis, today) : '',

@@ -17,11 +17,12 @@ const ICONS = {
 
 export function ArmCareNote(): ReactElement | null {
   const openSheet = useOpenSheet();
-  const { birthDate } = useActiveProfile();
+  const { birthDate, role } = useActiveProfile();
   const games = useAppStore(state => state.games);
+  const hasPitched = useMemo(() => games.some(game => game.pitching), [games]);
   const today = useAppStore(state => state.today);
   const status = useMemo(() => getArmStatus(birthDate, games, today), [birthDate, games, today]);
-  if (!status) return null;
+  if (!status || (role === 'batter' && status.state === 'ready' && !hasPitched)) return null;
 
   const sheet =
     status.state === 'uncounted' ? (

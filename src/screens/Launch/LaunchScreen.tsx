@@ -25,7 +25,7 @@ export function LaunchScreen(): ReactElement {
     return (
       <FailureView
         caption="Rain delay"
-        message={`Your notebook didn’t open. Nothing has been deleted. ${describeLaunchError(error)}`}
+        message={`Your notebook didn’t open. Its records are still on this phone. ${describeLaunchError(error)}`}
         onRetry={launch}
       />
     );

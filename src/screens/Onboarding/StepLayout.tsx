@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { TouchGuard } from '../../components/TouchGuard';
 import { useBackButton } from '../../components/useBackButton';
 import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import { spacing } from '../../theme/measures';
@@ -39,6 +40,7 @@ export function StepLayout(props: Props): ReactElement {
           {footer}
         </View>
       </KeyboardAvoidingView>
+      <TouchGuard />
     </Screen>
   );
 }

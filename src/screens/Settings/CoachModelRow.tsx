@@ -8,8 +8,8 @@ import type { ModelState } from '../../settings/types';
 import { useAppStore } from '../../store/useAppStore';
 import { SettingsRow } from './SettingsRow';
 
-function describeModel(modelState: ModelState, bytesDone: number, isPaused: boolean): string {
-  const size = formatByteSize(bytesDone);
+function describeModel(modelState: ModelState, downloadedBytes: number, isPaused: boolean): string {
+  const size = formatByteSize(downloadedBytes);
   switch (modelState) {
     case 'absent':
       return 'Not downloaded. Get it in the Coach tab.';
@@ -25,7 +25,7 @@ function describeModel(modelState: ModelState, bytesDone: number, isPaused: bool
 export function CoachModelRow(): ReactElement {
   const openSheet = useOpenSheet();
   const modelState = useAppStore(state => state.settings.modelState);
-  const bytesDone = useAppStore(state => state.settings.modelBytesDone);
+  const downloadedBytes = useAppStore(state => state.settings.modelBytesDone);
   const isPaused = useAppStore(state => state.settings.isModelDownloadPaused);
   const deleteModel = useAppStore(state => state.deleteModel);
 
@@ -48,7 +48,7 @@ export function CoachModelRow(): ReactElement {
       isFirst
       icon="chat"
       title="Coach model"
-      caption={describeModel(modelState, bytesDone, isPaused)}
+      caption={describeModel(modelState, downloadedBytes, isPaused)}
     >
       {modelState !== 'absent' && (
         <IconButton

@@ -23,7 +23,7 @@ type Props = {
 
 const COLLAPSED_SEASON_COUNT = 8;
 
-/** The back of a baseball card. It is built of columns, so that each is as wide as its widest value. */
+/** One row per season. It is built of columns, so that each is as wide as its widest value. */
 export function SeasonTable(props: Props): ReactElement {
   const { title, stats, seasons, careerTotals, onPressStat } = props;
   const styles = useStyles();

@@ -4,13 +4,13 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
-import type { BackupProblem } from '../../storage/backup/backupFormat';
+import type { BackupErrorDetail } from '../../storage/backup/backupFormat';
 
-type Props = { problem: BackupProblem; onRetry(): void };
+type Props = { detail: BackupErrorDetail; onRetry(): void };
 
-export function ImportRefusedSheet({ problem, onRetry }: Props): ReactElement {
+export function ImportRefusedSheet({ detail, onRetry }: Props): ReactElement {
   const closeSheet = useCloseSheet();
-  const { recordLabel, fieldLabel, message } = problem;
+  const { recordLabel, fieldLabel, message } = detail;
 
   function chooseAnotherFile(): void {
     closeSheet();

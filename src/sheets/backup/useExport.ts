@@ -7,7 +7,7 @@ import { useAppStore } from '../../store/useAppStore';
 type ExportAction = { startExport(): void; isExporting: boolean; errorMessage: string | null };
 
 function describeExportError(error: unknown): string {
-  return error instanceof BackupError ? error.problem.message : describeStorageError(error);
+  return error instanceof BackupError ? error.detail.message : describeStorageError(error);
 }
 
 export function useExport(): ExportAction {

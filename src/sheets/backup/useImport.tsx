@@ -1,6 +1,6 @@
 import { useOpenSheet } from '../../components/sheet/sheetContexts';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { BackupError, type BackupProblem } from '../../storage/backup/backupFormat';
+import { BackupError, type BackupErrorDetail } from '../../storage/backup/backupFormat';
 import { describeStorageError, isStorageFullError } from '../../storage/storageErrors';
 import { useAppStore } from '../../store/useAppStore';
 import { ImportRefusedSheet } from './ImportRefusedSheet';
@@ -8,8 +8,8 @@ import { ImportSheet } from './ImportSheet';
 
 type ImportAction = { startImport(): void; isReading: boolean };
 
-function describeProblem(error: unknown): BackupProblem {
-  if (error instanceof BackupError) return error.problem;
+function toErrorDetail(error: unknown): BackupErrorDetail {
+  if (error instanceof BackupError) return error.detail;
   if (isStorageFullError(error)) return { message: describeStorageError(error) };
   return {
     message:
@@ -29,7 +29,7 @@ export function useImport(): ImportAction {
         const preview = await pickBackup();
         if (preview) openSheet(<ImportSheet preview={preview} />);
       } catch (error) {
-        openSheet(<ImportRefusedSheet problem={describeProblem(error)} onRetry={startImport} />);
+        openSheet(<ImportRefusedSheet detail={toErrorDetail(error)} onRetry={startImport} />);
       }
     });
   }

@@ -31,9 +31,9 @@ function describePhase(status: DownloadStatus): { title: string; detail: string 
 export function DownloadProgress(): ReactElement {
   const status = useAppStore(state => state.downloadStatus);
   const hasFailed = useAppStore(state => state.settings.modelState === 'error');
-  const bytesDone = useAppStore(state => state.settings.modelBytesDone);
+  const downloadedBytes = useAppStore(state => state.settings.modelBytesDone);
   const sizeBytes = useAppStore(state => state.modelSizeBytes);
-  const percent = Math.min(100, Math.floor((100 * bytesDone) / sizeBytes));
+  const percent = Math.min(100, Math.floor((100 * downloadedBytes) / sizeBytes));
   const { title, detail } = describePhase(status);
 
   return (
@@ -46,7 +46,7 @@ export function DownloadProgress(): ReactElement {
       <ProgressBar label="Coach download" percent={percent} />
       <View style={styles.details}>
         <AppText variant="caption" color="textSecondary">
-          {formatByteSize(bytesDone)} of {formatByteSize(sizeBytes)}
+          {formatByteSize(downloadedBytes)} of {formatByteSize(sizeBytes)}
         </AppText>
         {!hasFailed && (
           <AppText variant="caption" color="textSecondary">

@@ -53,14 +53,15 @@ export function ModelDownloadSheet(): ReactElement {
       {hasStarted ? (
         <>
           <DownloadProgress />
-          <AppText variant="caption" color="textSecondary">
-            You can close this and use the other tabs. Keep the app open until the download
-            finishes.
-          </AppText>
+          {modelState === 'downloading' && (
+            <AppText variant="caption" color="textSecondary">
+              You can close this and use the other tabs. Keep the app open until the download
+              finishes.
+            </AppText>
+          )}
         </>
       ) : (
         <>
-          {' '}
           <FactList facts={FACTS} />
           <AppText variant="caption" color="textSecondary">
             {GEMMA_NOTICE} By downloading it you agree to those terms and to the Gemma Prohibited

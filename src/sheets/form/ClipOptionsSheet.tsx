@@ -21,6 +21,7 @@ import { useAsyncAction } from '../../components/useAsyncAction';
 import { useDraft } from '../../components/useDraft';
 import type { VideoInfo } from '../../platform/VideoDecoder';
 import { useActiveProfile } from '../../store/useAppStore';
+import { usePlayerSubtitle } from '../../store/usePlayerSubtitle';
 import { spacing } from '../../theme/measures';
 import { ClipStill } from './ClipStill';
 import { SlowedRangeFields } from './SlowedRangeFields';
@@ -40,6 +41,7 @@ export function ClipOptionsSheet(props: Props): ReactElement {
   const { title, videoName, videoInfo, initialOptions, onSubmit } = props;
   const closeSheet = useCloseSheet();
   const profile = useActiveProfile();
+  const subtitle = usePlayerSubtitle();
   const { run, isRunning, errorMessage } = useAsyncAction();
   const { draft, updateDraft, hasEdits } = useDraft(() => initialOptions);
   const [stillTimeMs, setStillTimeMs] = useState(() => {
@@ -66,6 +68,7 @@ export function ClipOptionsSheet(props: Props): ReactElement {
       title={title}
       size="full"
       hasUnsavedEdits={hasEdits}
+      subtitle={subtitle}
       isLocked={isRunning}
       errorMessage={errorMessage}
       scrollResetKey={slowMotionFactor}

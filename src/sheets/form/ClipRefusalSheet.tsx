@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MAX_CLIP_SECONDS, toRoundedSeconds } from '../../analysis/clipRules';
+import { MAX_CLIP_SECONDS, formatSeconds } from '../../analysis/clipRules';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -13,7 +13,7 @@ function describeRefusal(refusal: ClipRefusal): { title: string; message: string
     case 'tooLong':
       return {
         title: 'That clip is too long',
-        message: `It runs ${toRoundedSeconds(refusal.durationMs).toFixed(1)} s, and the limit is ${MAX_CLIP_SECONDS} s.`,
+        message: `It runs ${formatSeconds(refusal.durationMs)}, and the limit is ${MAX_CLIP_SECONDS} s.`,
         advice:
           'To trim it, open it in your photo app, tap Edit, and drag the ends in around one swing or pitch. Then choose it again.',
       };

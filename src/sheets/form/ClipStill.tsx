@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { toRoundedSeconds } from '../../analysis/clipRules';
+import { formatSeconds } from '../../analysis/clipRules';
 import { fitWholeFrame } from '../../analysis/playerLayout';
 import { AppText } from '../../components/AppText';
 import { MediaBadge } from '../../components/form/MediaBadge';
 import { mediaColors } from '../../components/form/mediaColors';
-import { useContentWidth } from '../../components/form/useContentWidth';
+import { useContentWidth } from '../../components/useContentWidth';
 import type { CropRectangle, VideoInfo } from '../../platform/VideoDecoder';
 import { radii } from '../../theme/measures';
 import { CropEditor } from './CropEditor';
@@ -61,7 +61,7 @@ export function ClipStill({
       {crop ? (
         <CropEditor crop={crop} frameBounds={frameBounds} onChange={onCropChange} />
       ) : (
-        <MediaBadge label={`${toRoundedSeconds(videoInfo.durationMs).toFixed(1)} s`} />
+        <MediaBadge label={formatSeconds(videoInfo.durationMs)} />
       )}
     </View>
   );

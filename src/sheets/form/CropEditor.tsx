@@ -18,16 +18,24 @@ type Props = {
 
 type DragStart = { crop: CropRectangle; point: Point; corner: Point | undefined };
 
-const STEP = 0.05;
+const ADJUSTMENT_STEP_FRACTION = 0.05;
 const BOTTOM_RIGHT = { x: 1, y: 1 };
 
 const SCREEN_READER_ACTIONS: Record<string, (crop: CropRectangle) => CropRectangle> = {
-  'Move left': crop => moveCrop(crop, { x: -STEP, y: 0 }),
-  'Move right': crop => moveCrop(crop, { x: STEP, y: 0 }),
-  'Move up': crop => moveCrop(crop, { x: 0, y: -STEP }),
-  'Move down': crop => moveCrop(crop, { x: 0, y: STEP }),
-  'Make smaller': crop => moveCropCorner(crop, BOTTOM_RIGHT, { x: -STEP, y: -STEP }),
-  'Make larger': crop => moveCropCorner(crop, BOTTOM_RIGHT, { x: STEP, y: STEP }),
+  'Move left': crop => moveCrop(crop, { x: -ADJUSTMENT_STEP_FRACTION, y: 0 }),
+  'Move right': crop => moveCrop(crop, { x: ADJUSTMENT_STEP_FRACTION, y: 0 }),
+  'Move up': crop => moveCrop(crop, { x: 0, y: -ADJUSTMENT_STEP_FRACTION }),
+  'Move down': crop => moveCrop(crop, { x: 0, y: ADJUSTMENT_STEP_FRACTION }),
+  'Make smaller': crop =>
+    moveCropCorner(crop, BOTTOM_RIGHT, {
+      x: -ADJUSTMENT_STEP_FRACTION,
+      y: -ADJUSTMENT_STEP_FRACTION,
+    }),
+  'Make larger': crop =>
+    moveCropCorner(crop, BOTTOM_RIGHT, {
+      x: ADJUSTMENT_STEP_FRACTION,
+      y: ADJUSTMENT_STEP_FRACTION,
+    }),
 };
 
 const toPercent = (fraction: number): string => `${Math.round(fraction * 100)}%`;

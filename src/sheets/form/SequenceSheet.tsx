@@ -10,7 +10,8 @@ import {
   SEQUENCE_WINDOW,
   type ClipTimeline,
 } from '../../analysis/clipTimeline';
-import { clamp, fitFrameToPlayer, getVisibleCrop } from '../../analysis/playerLayout';
+import { clamp } from '../../analysis/geometry';
+import { fitFrameToPlayer, getVisibleCrop } from '../../analysis/playerLayout';
 import { getPoseAtTime } from '../../analysis/poseInterpolation';
 import type { FormAnalysis } from '../../analysis/types';
 import { AppText } from '../../components/AppText';
@@ -106,13 +107,15 @@ export function SequenceSheet({ analysis, timeline, hasVideo }: Props): ReactEle
     closeSheet();
   }
 
-  const sharePhoto = async () => shareSequencePhoto(analysis, await exportPng(svgRef.current));
+  const sharePhoto = async (): Promise<void> =>
+    shareSequencePhoto(analysis, await exportPng(svgRef.current));
   const stripProps = { frames, frameBounds, hasVideo, selectedIndex };
 
   return (
     <Sheet
       title="Sequence photo"
       size="full"
+      isLocked={isRunning}
       hasUnsavedEdits={hasEdits}
       errorMessage={extraction.hasFailed ? EXTRACTION_ERROR : errorMessage}
       footer={

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Rect } from 'react-native-svg';
 import type { Rectangle } from '../../analysis/playerLayout';
 import { mediaColors } from '../../components/form/mediaColors';
-import { useContentWidth } from '../../components/form/useContentWidth';
+import { useContentWidth } from '../../components/useContentWidth';
 import { spacing } from '../../theme/measures';
 import { CELL_SIZE, SequenceCell, type SequenceFrame } from './SequenceCell';
 
@@ -18,7 +18,7 @@ type Props = {
 };
 
 const BORDER_WIDTH = 2;
-const CELL_PITCH = CELL_SIZE.width + BORDER_WIDTH;
+const CELL_STRIDE = CELL_SIZE.width + BORDER_WIDTH;
 const HEIGHT = CELL_SIZE.height + 2 * BORDER_WIDTH;
 
 /**
@@ -29,10 +29,10 @@ export function SequenceStrip(props: Props): ReactElement {
   const { svgRef, frames, frameBounds, hasVideo, selectedIndex, onImageLoad } = props;
   const scrollRef = useRef<ScrollView>(null);
   const contentWidth = useContentWidth();
-  const width = frames.length * CELL_PITCH + BORDER_WIDTH;
+  const width = frames.length * CELL_STRIDE + BORDER_WIDTH;
 
   useEffect(() => {
-    const x = (selectedIndex + 0.5) * CELL_PITCH - contentWidth / 2;
+    const x = (selectedIndex + 0.5) * CELL_STRIDE - contentWidth / 2;
     scrollRef.current?.scrollTo({ x: Math.max(0, x), animated: false });
   }, [selectedIndex, contentWidth]);
 
@@ -56,7 +56,7 @@ export function SequenceStrip(props: Props): ReactElement {
           {frames.map((frame, index) => (
             <G
               key={index}
-              transform={`translate(${BORDER_WIDTH + index * CELL_PITCH} ${BORDER_WIDTH})`}
+              transform={`translate(${BORDER_WIDTH + index * CELL_STRIDE} ${BORDER_WIDTH})`}
             >
               <G clipPath="url(#sequenceCell)">
                 <SequenceCell

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatSeconds } from '../../analysis/clipRules';
 import { findNearestFrameIndex } from '../../analysis/clipTimeline';
-import { clamp } from '../../analysis/playerLayout';
+import { clamp } from '../../analysis/geometry';
 import type { TimeRange } from '../../analysis/types';
 import { AppText } from '../../components/AppText';
 import { FrameSlider } from '../../components/form/FrameSlider';
@@ -35,8 +36,12 @@ export function SlowedRangeFields({ timestampsMs, range, onChange }: Props): Rea
     onChange({ ...bounds, endMs }, endMs);
   }
 
-  const renderBound = (label: string, frameIndex: number, onMove: (index: number) => void) => {
-    const valueText = `${(getTime(frameIndex) / 1000).toFixed(1)} s`;
+  const renderBound = (
+    label: string,
+    frameIndex: number,
+    onMove: (index: number) => void,
+  ): ReactElement => {
+    const valueText = formatSeconds(getTime(frameIndex));
     return (
       <View style={styles.row}>
         <AppText variant="captionStrong" style={styles.text}>

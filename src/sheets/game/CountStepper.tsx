@@ -1,10 +1,12 @@
 import { memo, type Dispatch, type ReactElement } from 'react';
 import { Stepper } from '../../components/Stepper';
 import type { GameDraftAction } from '../../games/gameDraft';
-import { MAX_GAME_COUNT } from '../../games/gameRules';
+import { MAX_GAME_STAT_VALUE } from '../../games/gameRules';
 
 type CountAction = Extract<GameDraftAction, { value: number }>;
-type CountTarget<Action = CountAction> = Action extends CountAction ? Omit<Action, 'value'> : never;
+type CountTarget<Action = CountAction> = Action extends CountAction
+  ? Omit<Action, 'value' | 'isTyped'>
+  : never;
 
 type Props = CountTarget & {
   label: string;
@@ -17,7 +19,7 @@ type Props = CountTarget & {
 
 /** Its props are plain values and the stable `dispatch`, so a tap re-renders one stepper only. */
 export const CountStepper = memo(function CountStepper(props: Props): ReactElement {
-  const { label, name, value, max = MAX_GAME_COUNT, error, dispatch, ...target } = props;
+  const { label, name, value, max = MAX_GAME_STAT_VALUE, error, dispatch, ...target } = props;
   return (
     <Stepper
       label={label}
@@ -25,7 +27,12 @@ export const CountStepper = memo(function CountStepper(props: Props): ReactEleme
       value={value}
       max={max}
       error={error}
-      onChange={newValue => dispatch({ ...target, value: newValue })}
+      onClear={
+        target.type === 'setScore'
+          ? () => dispatch({ type: 'update', changes: { [target.field]: null } })
+          : undefined
+      }
+      onChange={(newValue, isTyped) => dispatch({ ...target, value: newValue, isTyped })}
     />
   );
 });

@@ -4,6 +4,7 @@ import { FieldError } from '../../components/FieldError';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { TextField } from '../../components/TextField';
+import { TouchGuard } from '../../components/TouchGuard';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { sumPitchesOnDate } from '../../games/armCare';
 import { describePitchLoad } from '../../games/armCareText';
@@ -14,7 +15,7 @@ import type { Game } from '../../games/types';
 import { omitRecord } from '../../profiles/recordOrder';
 import { useActiveProfile, useAppStore } from '../../store/useAppStore';
 import { hasErrors } from '../../text/fieldErrors';
-import { usePlayerSubtitle } from '../usePlayerSubtitle';
+import { usePlayerSubtitle } from '../../store/usePlayerSubtitle';
 import { BattingSection } from './BattingSection';
 import { GameFields } from './GameFields';
 import { GameSheetFooter } from './GameSheetFooter';
@@ -41,6 +42,7 @@ export function GameSheet({ game }: { game?: Game }): ReactElement {
   const [draft, dispatch] = useReducer(reduceGameDraft, initialDraft);
   // Each submission stores a new object, which makes the sheet scroll to its first error or its top.
   const [submission, setSubmission] = useState({ areErrorsShown: false });
+  const [savedGameCount, setSavedGameCount] = useState(0);
   const { run, isRunning, errorMessage } = useAsyncAction();
 
   const { input, errors } = parseGameDraft(draft, today, game);
@@ -66,6 +68,7 @@ export function GameSheet({ game }: { game?: Game }): ReactElement {
   function startNextGame(): void {
     const { date, opponent, category } = draft;
     const nextDraft = createGameDraft({ date, opponent, category }, draft.isPitching);
+    setSavedGameCount(savedGameCount + 1);
     setInitialDraft(nextDraft);
     dispatch({ type: 'update', changes: nextDraft });
     setSubmission({ areErrorsShown: false });
@@ -76,58 +79,62 @@ export function GameSheet({ game }: { game?: Game }): ReactElement {
   const isPitchingFirst = profile.role === 'pitcher';
 
   return (
-    <Sheet
-      title={game ? 'Edit game' : 'New game'}
-      subtitle={subtitle}
-      size="full"
-      hasUnsavedEdits={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
-      errorMessage={errorMessage}
-      scrollResetKey={submission}
-      footer={
-        <GameSheetFooter
-          input={input}
-          errors={errors}
-          editedGameId={game?.id}
-          isSaving={isRunning}
-          onSave={() => run(() => submitGame(closeSheet))}
+    <>
+      <Sheet
+        title={game ? 'Edit game' : 'New game'}
+        subtitle={subtitle}
+        size="full"
+        isLocked={isRunning}
+        hasUnsavedEdits={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
+        errorMessage={errorMessage}
+        scrollResetKey={submission}
+        footer={
+          <GameSheetFooter
+            input={input}
+            errors={errors}
+            editedGameId={game?.id}
+            isSaving={isRunning}
+            onSave={() => run(() => submitGame(closeSheet))}
+          />
+        }
+      >
+        <GameFields
+          date={draft.date}
+          opponent={draft.opponent}
+          category={draft.category}
+          dateError={shownErrors.date}
+          opponentError={errors.opponent}
+          dispatch={dispatch}
         />
-      }
-    >
-      <GameFields
-        date={draft.date}
-        opponent={draft.opponent}
-        category={draft.category}
-        dateError={shownErrors.date}
-        opponentError={errors.opponent}
-        dispatch={dispatch}
-      />
-      <ScoreFields
-        teamScore={draft.teamScore}
-        oppScore={draft.oppScore}
-        teamScoreError={shownErrors.teamScore}
-        oppScoreError={shownErrors.oppScore}
-        dispatch={dispatch}
-      />
-      <FieldError message={shownErrors.lines} />
-      {isPitchingFirst && pitchingSection}
-      <BattingSection {...sectionProps} />
-      {!isPitchingFirst && pitchingSection}
-      <TextField
-        label="Note"
-        placeholder="What do you want to remember?"
-        multiline
-        value={draft.note}
-        error={errors.note}
-        onChangeText={note => dispatch({ type: 'update', changes: { note } })}
-      />
-      {!game && (
-        <Button
-          variant="secondary"
-          icon="plus"
-          label="Save and add another"
-          onPress={() => run(() => submitGame(startNextGame))}
+        <ScoreFields
+          teamScore={draft.teamScore}
+          oppScore={draft.oppScore}
+          teamScoreError={shownErrors.teamScore}
+          oppScoreError={shownErrors.oppScore}
+          dispatch={dispatch}
         />
-      )}
-    </Sheet>
+        <FieldError message={shownErrors.lines} />
+        {isPitchingFirst && pitchingSection}
+        <BattingSection {...sectionProps} />
+        {!isPitchingFirst && pitchingSection}
+        <TextField
+          label="Note"
+          placeholder="What do you want to remember?"
+          multiline
+          value={draft.note}
+          error={errors.note}
+          onChangeText={note => dispatch({ type: 'update', changes: { note } })}
+        />
+        {!game && (
+          <Button
+            variant="secondary"
+            icon="plus"
+            label="Save and add another"
+            onPress={() => run(() => submitGame(startNextGame))}
+          />
+        )}
+      </Sheet>
+      {savedGameCount > 0 && <TouchGuard key={savedGameCount} />}
+    </>
   );
 }

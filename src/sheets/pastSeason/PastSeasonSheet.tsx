@@ -37,7 +37,7 @@ import { hasErrors } from '../../text/fieldErrors';
 import { formatCount } from '../../text/textFormat';
 import { spacing } from '../../theme/measures';
 import { BattingWarnings } from '../game/BattingWarnings';
-import { usePlayerSubtitle } from '../usePlayerSubtitle';
+import { usePlayerSubtitle } from '../../store/usePlayerSubtitle';
 import { SeasonCountFields } from './SeasonCountFields';
 
 /** Edits `season`, or adds a season's totals when it is omitted. */
@@ -91,6 +91,7 @@ export function PastSeasonSheet({ season }: { season?: PastSeason }): ReactEleme
       title={season ? 'Edit past season' : 'Add a past season'}
       subtitle={subtitle}
       size="full"
+      isLocked={isRunning}
       hasUnsavedEdits={hasEdits}
       errorMessage={errorMessage}
       scrollResetKey={submitCount}
@@ -130,7 +131,7 @@ export function PastSeasonSheet({ season }: { season?: PastSeason }): ReactEleme
         onChange={category => updateDraft({ category })}
       />
       <FieldError message={shownErrors.lines} />
-      <SectionHeader title="Batting" detail="Fill in what you know" />
+      <SectionHeader title="Batting" detail="A blank counts as 0" />
       <SeasonCountFields
         {...fieldProps}
         fields={BATTING_FIELDS.map(field => ({

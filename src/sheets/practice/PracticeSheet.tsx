@@ -27,6 +27,7 @@ import { hasErrors } from '../../text/fieldErrors';
 import { formatCount } from '../../text/textFormat';
 import { spacing } from '../../theme/measures';
 import { DateField } from '../DateField';
+import { usePlayerSubtitle } from '../../store/usePlayerSubtitle';
 import { ItemEditor } from './ItemEditor';
 import { ItemSummary } from './ItemSummary';
 
@@ -36,6 +37,7 @@ const INITIAL_ITEMS = [createItem([])];
 export function PracticeSheet({ session }: { session?: PracticeSession }): ReactElement {
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
+  const subtitle = usePlayerSubtitle();
   const today = useAppStore(state => state.today);
   const lastSession = useAppStore(state => state.practiceSessions[0]);
   const savePracticeSession = useAppStore(state => state.savePracticeSession);
@@ -46,13 +48,13 @@ export function PracticeSheet({ session }: { session?: PracticeSession }): React
   }));
   const { date, items } = draft;
   const [editedIndex, setEditedIndex] = useState(items.length === 1 ? 0 : null);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const { run, isRunning, errorMessage } = useAsyncAction();
   const errors = {
     ...findPracticeErrors(draft),
     ...findFutureDateError(date, today, session?.date),
   };
-  const areErrorsShown = hasSubmitted && hasErrors(errors);
+  const areErrorsShown = submitCount > 0 && hasErrors(errors);
 
   function setItems(newItems: PracticeItem[], newEditedIndex: number | null): void {
     updateDraft({ items: newItems });
@@ -77,7 +79,7 @@ export function PracticeSheet({ session }: { session?: PracticeSession }): React
     if (hasErrors(errors)) {
       const invalidIndex = items.findIndex(item => hasErrors(findItemErrors(item)));
       if (invalidIndex !== -1) setEditedIndex(invalidIndex);
-      return setHasSubmitted(true);
+      return setSubmitCount(submitCount + 1);
     }
     const trimmedItems = items.map(item => ({ ...item, note: item.note.trim() }));
     await savePracticeSession({ date, items: trimmedItems }, session);
@@ -103,7 +105,10 @@ export function PracticeSheet({ session }: { session?: PracticeSession }): React
   return (
     <Sheet
       title={session ? 'Edit practice' : 'Log practice'}
+      subtitle={subtitle}
+      scrollResetKey={submitCount}
       size="full"
+      isLocked={isRunning}
       hasUnsavedEdits={hasEdits}
       errorMessage={areErrorsShown ? 'Check the marked field, then save again.' : errorMessage}
       footer={
@@ -154,7 +159,7 @@ export function PracticeSheet({ session }: { session?: PracticeSession }): React
             key={index}
             label={items.length > 1 ? `Drill ${index + 1}` : 'Drill'}
             item={item}
-            errors={hasSubmitted ? findItemErrors(item) : {}}
+            errors={submitCount > 0 ? findItemErrors(item) : {}}
             onChange={changedItem => replaceItem(index, changedItem)}
             onRemove={items.length > 1 ? () => removeItem(index) : null}
           />

@@ -35,10 +35,10 @@ export function ProfileFields({ draft, errors, units, onChange }: Props): ReactE
         <TextField
           label="Height (cm)"
           inputMode="decimal"
-          value={draft.centimetres}
+          value={draft.centimeters}
           hint={HEIGHT_HINT}
           error={errors.heightCm}
-          onChangeText={centimetres => onChange({ centimetres })}
+          onChangeText={centimeters => onChange({ centimeters })}
         />
       ) : (
         <View style={styles.height}>

@@ -39,6 +39,7 @@ export function ProfileSheet({ profile }: { profile?: Profile }): ReactElement {
     <Sheet
       title={profile ? 'Edit player' : 'Add player'}
       size="full"
+      isLocked={isRunning}
       hasUnsavedEdits={hasEdits}
       errorMessage={errorMessage}
       scrollResetKey={submitCount}

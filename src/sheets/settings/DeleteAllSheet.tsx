@@ -5,6 +5,7 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { useCloseSheet } from '../../components/sheet/sheetContexts';
 import { showToast } from '../../components/toast';
 import { useAsyncAction } from '../../components/useAsyncAction';
+import { describeStorageError, isStorageFullError } from '../../storage/storageErrors';
 import { useAppStore } from '../../store/useAppStore';
 import { formatCount } from '../../text/textFormat';
 import { useExport } from '../backup/useExport';
@@ -17,7 +18,9 @@ export function DeleteAllSheet(): ReactElement {
   const closeSheet = useCloseSheet();
   const profileCount = useAppStore(state => state.profiles.length);
   const deleteAllData = useAppStore(state => state.deleteAllData);
-  const { run, isRunning, errorMessage } = useAsyncAction(() => FAILURE_MESSAGE);
+  const { run, isRunning, errorMessage } = useAsyncAction(error =>
+    isStorageFullError(error) ? describeStorageError(error) : FAILURE_MESSAGE,
+  );
   const { startExport, isExporting, errorMessage: exportErrorMessage } = useExport();
   const isBusy = isRunning || isExporting;
 

@@ -24,7 +24,7 @@ export type Backup = {
 };
 
 /** Why a file was refused, in the user's words. */
-export type BackupProblem = {
+export type BackupErrorDetail = {
   /** For example "Game 12 (26 Sep 2026, Harbor Owls)". Absent when the whole file is at fault. */
   recordLabel?: string;
   fieldLabel?: string;
@@ -32,10 +32,10 @@ export type BackupProblem = {
 };
 
 export class BackupError extends Error {
-  readonly problem: BackupProblem;
+  readonly detail: BackupErrorDetail;
 
-  constructor(problem: BackupProblem) {
-    super(`Backup refused: ${JSON.stringify(problem)}`);
-    this.problem = problem;
+  constructor(detail: BackupErrorDetail) {
+    super(`Backup refused: ${JSON.stringify(detail)}`);
+    this.detail = detail;
   }
 }

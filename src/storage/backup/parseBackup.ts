@@ -141,7 +141,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Validates the whole text of an export file. Throws a `BackupError` for its first problem. */
+/** Validates the whole text of an export file. Throws a `BackupError` for its first invalid field. */
 export function parseBackup(text: string): Backup {
   const root = parseJson(text);
   if (!isJsonObject(root) || root.format !== FORMAT_NAME) {

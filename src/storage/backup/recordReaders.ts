@@ -1,13 +1,13 @@
 import { MESSAGE_ROLES, type CoachMessage } from '../../coach/types';
 import { findGameErrors, type GameInput } from '../../games/gameRules';
-import { isBattingFilled, isPitchingFilled } from '../../games/lines';
+import { isBattingFilled, isPitchingFilled, isPitchingTotalsFilled } from '../../games/lines';
 import { findPastSeasonErrors, type PastSeasonInput } from '../../games/pastSeasonRules';
 import {
   BATTING_FIELDS,
   GAME_CATEGORIES,
   PITCHING_DECISIONS,
   PITCHING_FIELDS,
-  PITCHING_RECORD_FIELDS,
+  PITCHING_TOTAL_FIELDS,
   type BattingLine,
   type PitchingLine,
   type PitchingTotals,
@@ -50,7 +50,7 @@ function readPitchingLine(fields: FieldReader): PitchingLine {
 }
 
 function readPitchingTotals(fields: FieldReader): PitchingTotals {
-  return fields.readNumbers([...PITCHING_FIELDS, ...PITCHING_RECORD_FIELDS]);
+  return fields.readNumbers(PITCHING_TOTAL_FIELDS);
 }
 
 function dropUnfilledLine<T>(line: T | null, isFilled: (line: T) => boolean): T | null {
@@ -68,7 +68,6 @@ export function readGame(fields: FieldReader): GameInput {
     pitching: fields.isNull('pitching') ? null : readPitchingLine(fields.readObject('pitching')),
     note: fields.readText('note'),
   };
-  // Before unfilled lines are dropped, since a line with only negative counts is also unfilled.
   fields.assertRules(findGameErrors(game));
   return {
     ...game,
@@ -87,9 +86,7 @@ export function readPastSeason(fields: FieldReader): PastSeasonInput {
     gameCount: fields.readNumber('gameCount'),
     batting: fields.isNull('batting') ? null : readBattingLine(fields.readObject('batting')),
     // The rules refuse totals without an appearance, so all-zero totals are dropped first.
-    pitching: dropUnfilledLine(pitching, totals =>
-      Object.values(totals).some(count => count !== 0),
-    ),
+    pitching: dropUnfilledLine(pitching, isPitchingTotalsFilled),
   };
   fields.assertRules(findPastSeasonErrors(season));
   return { ...season, batting: dropUnfilledLine(season.batting, isBattingFilled) };

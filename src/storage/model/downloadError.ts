@@ -1,6 +1,6 @@
 import type { DownloadFailure } from '../../coach/downloadStatus';
 
-/** A failure that waiting does not fix, so the download stops until the user retries. */
+/** A failure that is not retried automatically: the download stops until the user retries. */
 export class DownloadError extends Error {
   readonly failure: DownloadFailure;
 

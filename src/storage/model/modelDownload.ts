@@ -12,7 +12,7 @@ import { getModelPaths, getSizeOrZero, prepareModelDirectory } from './modelFile
 
 type DownloadOptions = {
   onStatus(status: DownloadStatus): void;
-  onProgress(bytesDone: number): Promise<void>;
+  onProgress(downloadedBytes: number): Promise<void>;
   signal: AbortSignal;
 };
 
@@ -47,12 +47,13 @@ function waitBeforeRetry(
 }
 
 /** The partial file's size is the offset: an append that was cut short still left a valid prefix. */
-function getBytesDone({ fileSystem, modelSource }: AppDependencies): Promise<number> {
+function getDownloadedBytes({ fileSystem, modelSource }: AppDependencies): Promise<number> {
   return getSizeOrZero(fileSystem, getModelPaths(fileSystem, modelSource).partialPath);
 }
 
 async function getRequiredBytes(dependencies: AppDependencies): Promise<number> {
-  const remainingBytes = dependencies.modelSource.sizeBytes - (await getBytesDone(dependencies));
+  const remainingBytes =
+    dependencies.modelSource.sizeBytes - (await getDownloadedBytes(dependencies));
   return remainingBytes + STORAGE_MARGIN_BYTES;
 }
 
@@ -69,9 +70,9 @@ async function transferRanges(
 ): Promise<void> {
   const { fileSystem, modelSource, clock } = dependencies;
   const { partialPath, chunkDirectory } = getModelPaths(fileSystem, modelSource);
-  let bytesDone = await getBytesDone(dependencies);
+  let downloadedBytes = await getDownloadedBytes(dependencies);
   let retryIndex = 0;
-  const takeSample = (): ProgressSample => ({ timeMs: clock.now().getTime(), bytesDone });
+  const takeSample = (): ProgressSample => ({ timeMs: clock.now().getTime(), downloadedBytes });
   let samples = [takeSample()];
   const reportTransfer = (): void =>
     onStatus({
@@ -79,19 +80,19 @@ async function transferRanges(
       remainingMs: estimateRemainingMs(samples, modelSource.sizeBytes),
     });
 
-  while (bytesDone < modelSource.sizeBytes && !signal.aborted) {
+  while (downloadedBytes < modelSource.sizeBytes && !signal.aborted) {
     await checkRemainderFits(dependencies);
     const chunkPath = `${chunkDirectory}/${chunkCount++}`;
-    const request = { firstByte: bytesDone, chunkPath, onStart: reportTransfer, signal };
+    const request = { firstByte: downloadedBytes, chunkPath, onStart: reportTransfer, signal };
     const isComplete = await downloadChunk(dependencies, request);
     if (isComplete) await fileSystem.appendFile(chunkPath, partialPath);
     await fileSystem.remove(chunkPath);
 
     if (isComplete) {
-      bytesDone = await getBytesDone(dependencies);
+      downloadedBytes = await getDownloadedBytes(dependencies);
       retryIndex = 0;
       samples.push(takeSample());
-      await onProgress(bytesDone);
+      await onProgress(downloadedBytes);
       reportTransfer();
     } else if (!signal.aborted) {
       onStatus({ phase: 'offline' });
@@ -108,13 +109,13 @@ async function installModel(
   const { fileSystem, fileHasher, modelSource } = dependencies;
   const paths = getModelPaths(fileSystem, modelSource);
   await prepareModelDirectory(fileSystem, modelSource);
-  await options.onProgress(await getBytesDone(dependencies));
+  await options.onProgress(await getDownloadedBytes(dependencies));
   await transferRanges(dependencies, options);
   if (options.signal.aborted) return;
 
   options.onStatus({ phase: 'verifying' });
   const isIntact =
-    (await getBytesDone(dependencies)) === modelSource.sizeBytes &&
+    (await getDownloadedBytes(dependencies)) === modelSource.sizeBytes &&
     (await fileHasher.computeSha256(paths.partialPath)) === modelSource.sha256;
   if (!isIntact) {
     await fileSystem.remove(paths.partialPath);

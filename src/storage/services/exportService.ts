@@ -7,7 +7,7 @@ import {
   type BackupSettings,
 } from '../backup/backupFormat';
 import { serializeBackup } from '../backup/serializeBackup';
-import { prepareSharedPath, removeSharedFiles } from '../sharedFiles';
+import { prepareSharedPath } from '../sharedFiles';
 import type { NotebookRepository } from '../sql/notebookRepository';
 
 type ExportService = {
@@ -39,7 +39,7 @@ export function createExportService(
         await writeFile(path, settings, now);
         return path;
       } catch (error) {
-        await removeSharedFiles(fileSystem);
+        await fileSystem.remove(path);
         throw error;
       }
     },

@@ -29,12 +29,11 @@ export type NotebookSnapshot = {
 export type NotebookRepository = {
   loadProfiles(): Promise<Profile[]>;
   loadProfileRecords(profileId: string): Promise<ProfileRecords>;
-  loadAll(): Promise<Notebook>;
   /** Loads the analyses of every profile. */
   loadAnalyses(): Promise<FormAnalysis[]>;
   countRecords(): Promise<RecordCounts>;
   /** No write runs until `work` settles, so the tracks that it loads match the notebook. */
-  readSnapshot(work: (snapshot: NotebookSnapshot) => Promise<void>): Promise<void>;
+  readSnapshot<T>(work: (snapshot: NotebookSnapshot) => Promise<T>): Promise<T>;
   /** Replaces every record and applies `settings`, in one transaction. */
   replaceAll(
     notebook: Notebook,
@@ -83,7 +82,6 @@ export function createNotebookRepository(connection: Connection): NotebookReposi
     loadProfiles: () => connection.read(executor => selectRecords(executor, profilesTable)),
     loadProfileRecords: profileId =>
       connection.read(executor => selectProfileRecords(executor, profileId)),
-    loadAll: () => connection.read(selectNotebook),
     loadAnalyses: () => connection.read(executor => selectRecords(executor, formAnalysesTable)),
     countRecords: () => connection.read(selectRecordCounts),
     readSnapshot: work =>

@@ -1,5 +1,5 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { spacing } from '../../theme/measures';
+import { spacing } from '../theme/measures';
 
 /** The width between the gutters of a screen or sheet. */
 export function useContentWidth(): number {

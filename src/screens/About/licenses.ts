@@ -2,9 +2,9 @@ import { GEMMA_NOTICE } from '../../coach/downloadText';
 
 type LicensedWork = { name: string; copyrightHolder: string };
 
-export type LicenceGroup = {
+export type LicenseGroup = {
   title: string;
-  licenceName: string;
+  licenseName: string;
   works: LicensedWork[];
   notice: string;
 };
@@ -48,16 +48,16 @@ const MIT_TEXT = [
   'THE SOFTWARE IS PROVIDED "AS IS", WITHOUT WARRANTY OF ANY KIND, EXPRESS OR IMPLIED, INCLUDING BUT NOT LIMITED TO THE WARRANTIES OF MERCHANTABILITY, FITNESS FOR A PARTICULAR PURPOSE AND NONINFRINGEMENT. IN NO EVENT SHALL THE AUTHORS OR COPYRIGHT HOLDERS BE LIABLE FOR ANY CLAIM, DAMAGES OR OTHER LIABILITY, WHETHER IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM, OUT OF OR IN CONNECTION WITH THE SOFTWARE OR THE USE OR OTHER DEALINGS IN THE SOFTWARE.',
 ].join('\n\n');
 
-export const LICENCE_GROUPS: LicenceGroup[] = [
+export const LICENSE_GROUPS: LicenseGroup[] = [
   {
     title: 'Coach',
-    licenceName: 'Gemma Terms of Use',
+    licenseName: 'Gemma Terms of Use',
     works: [{ name: 'Gemma 2', copyrightHolder: 'Google' }],
     notice: `${GEMMA_NOTICE} The Prohibited Use Policy at ai.google.dev/gemma/prohibited_use_policy applies to your use of the coach.`,
   },
   {
     title: 'Form analysis',
-    licenceName: 'Apache License 2.0',
+    licenseName: 'Apache License 2.0',
     works: [
       { name: 'MediaPipe Tasks Vision', copyrightHolder: 'The MediaPipe Authors' },
       { name: 'MediaPipe Pose Landmarker model', copyrightHolder: 'Google' },
@@ -67,7 +67,7 @@ export const LICENCE_GROUPS: LicenceGroup[] = [
   },
   {
     title: 'Fonts',
-    licenceName: 'SIL Open Font License 1.1',
+    licenseName: 'SIL Open Font License 1.1',
     works: [
       { name: 'Caveat', copyrightHolder: 'The Caveat Project Authors' },
       { name: 'Rubik', copyrightHolder: 'The Rubik Project Authors' },
@@ -77,7 +77,7 @@ export const LICENCE_GROUPS: LicenceGroup[] = [
   },
   {
     title: 'Libraries',
-    licenceName: 'MIT License',
+    licenseName: 'MIT License',
     works: MIT_LIBRARIES,
     notice: MIT_TEXT,
   },

@@ -13,7 +13,9 @@ export function useAsyncValue<T>(load: () => Promise<T>): AsyncValue<T> {
   useEffect(() => {
     if (isSettled) return;
     let isCurrent = true;
-    const settle = (state: AsyncValue<T>) => isCurrent && setResult({ load, state });
+    function settle(state: AsyncValue<T>): void {
+      if (isCurrent) setResult({ load, state });
+    }
     load().then(
       value => settle({ status: 'loaded', value }),
       () => settle({ status: 'failed', retry: () => setResult(null) }),
