@@ -16,6 +16,7 @@ async function resetPreview(): Promise<void> {
 
 export function DevPanel({ dependencies, fileSystem }: Props): ReactElement {
   const faults = useFaults();
+  const [isExpanded, setIsExpanded] = useState(false);
   const [status, setStatus] = useState('');
 
   async function loadSample(scale?: number): Promise<void> {
@@ -34,28 +35,39 @@ export function DevPanel({ dependencies, fileSystem }: Props): ReactElement {
   }
 
   return (
-    <aside id="panel" aria-label="Preview controls">
-      <h1>Inningbook preview</h1>
-      <p>The real app, with browser stand-ins for the phone’s storage, pickers and share sheet.</p>
-      <h2>Data</h2>
-      <p>Each button replaces what the preview holds.</p>
-      <button onClick={() => runAndReload(loadSample)}>Load sample career</button>
-      <button onClick={() => runAndReload(() => loadSample(1))}>Load 300 games</button>
-      <button onClick={() => runAndReload(() => loadSample(10))}>Load 3,000 games</button>
-      <button onClick={() => runAndReload(resetPreview)}>Reset to a fresh install</button>
-      <p role="status">{status}</p>
-      <h2>Faults</h2>
-      {(Object.keys(FAULT_LABELS) as Fault[]).map(fault => (
-        <label key={fault}>
-          <input
-            type="checkbox"
-            checked={faults[fault]}
-            onChange={event => useFaults.setState({ [fault]: event.target.checked })}
-          />
-          {FAULT_LABELS[fault]}
-        </label>
-      ))}
-      <CoachPanel />
-    </aside>
+    <>
+      <button
+        id="panel-toggle"
+        aria-expanded={isExpanded}
+        onClick={() => setIsExpanded(!isExpanded)}
+      >
+        Preview panel
+      </button>
+      <aside id="panel" aria-label="Preview controls">
+        <h1>Inningbook preview</h1>
+        <p>
+          The real app, with browser stand-ins for the phone’s storage, pickers and share sheet.
+        </p>
+        <h2>Data</h2>
+        <p>Each button replaces what the preview holds.</p>
+        <button onClick={() => runAndReload(loadSample)}>Load sample career</button>
+        <button onClick={() => runAndReload(() => loadSample(1))}>Load 300 games</button>
+        <button onClick={() => runAndReload(() => loadSample(10))}>Load 3,000 games</button>
+        <button onClick={() => runAndReload(resetPreview)}>Reset to a fresh install</button>
+        <p role="status">{status}</p>
+        <h2>Faults</h2>
+        {(Object.keys(FAULT_LABELS) as Fault[]).map(fault => (
+          <label key={fault}>
+            <input
+              type="checkbox"
+              checked={faults[fault]}
+              onChange={event => useFaults.setState({ [fault]: event.target.checked })}
+            />
+            {FAULT_LABELS[fault]}
+          </label>
+        ))}
+        <CoachPanel />
+      </aside>
+    </>
   );
 }

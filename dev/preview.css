@@ -35,7 +35,7 @@ body {
   gap: 32px;
 }
 
-/* A narrow window is the phone's screen, with the panel below it. */
+/* A narrow window is the phone's screen, and the panel opens over it from a tab in the status bar. */
 #phone {
   position: relative;
   display: flex;
@@ -57,7 +57,36 @@ body {
 #phone :is(input, textarea) {
   outline: none;
 }
-@media (min-width: 720px) {
+#panel-toggle {
+  position: fixed;
+  top: 0;
+  right: 12px;
+  z-index: 2;
+  border: 0;
+  border-radius: 0 0 8px 8px;
+  background: #16233a;
+  color: #fffdf8;
+  font: inherit;
+  font-size: 12px;
+  cursor: pointer;
+}
+@media (width < 720px) {
+  #panel {
+    position: fixed;
+    inset: 0 0 0 auto;
+    z-index: 1;
+    padding: 24px 16px;
+    overflow-y: auto;
+    background: #d9d5cb;
+  }
+  #panel-toggle[aria-expanded='false'] + #panel {
+    display: none;
+  }
+}
+@media (width >= 720px) {
+  #panel-toggle {
+    display: none;
+  }
   #root {
     padding: 24px;
   }
@@ -78,7 +107,6 @@ body {
 
 #panel {
   width: 250px;
-  padding-bottom: 24px;
 }
 #panel h1,
 #panel h2 {

@@ -18,10 +18,12 @@ export async function waitForSheetsToClose(page: Page) {
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
 }
 
-/** Clicks a button or checkbox of the dev panel, without scrolling the phone out of view. */
+/** Clicks a button or checkbox of the dev panel, which stays collapsed at phone size. */
 export async function clickPanelControl(page: Page, name: string) {
   const panel = page.locator('#panel');
-  const control = panel.getByRole('button', { name }).or(panel.getByLabel(name));
+  const control = panel
+    .getByRole('button', { name, includeHidden: true })
+    .or(panel.getByLabel(name));
   await control.dispatchEvent('click');
 }
 

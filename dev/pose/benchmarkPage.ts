@@ -23,9 +23,7 @@ const OPTIONS: AnalysisOptions = {
 };
 
 /** Draws a clip, and returns the two ways to analyse it. */
-async function createPoseBenchmark(
-  clipOptions: Partial<SampleClipOptions>,
-): Promise<{
+async function createPoseBenchmark(clipOptions: Partial<SampleClipOptions>): Promise<{
   analyzeInTwoPasses: () => Promise<AnalysisRun>;
   analyzeEveryFrame: () => Promise<AnalysisRun>;
 }> {

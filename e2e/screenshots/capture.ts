@@ -46,8 +46,10 @@ export async function captureState(page: Page, name: string, scrollTo?) {
     await setTextScale(page, textScale);
     await waitForStableLayout(page);
     await scrollTo?.evaluate(element => element.scrollIntoView({ block: 'center' }));
-    await page.evaluate(() => window.scrollTo(0, 0));
-    await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`) });
+    await page.screenshot({
+      path: join(OUTPUT_DIRECTORY, `${name}.${variantName}.png`),
+      style: '#panel-toggle { display: none }',
+    });
     if (viewport === DEFAULT_PHONE) await expectAccessible(page);
   }
 }

@@ -41,7 +41,12 @@ export function Chip(props: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: 2,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -66,7 +66,7 @@ export function Stepper(props: Props): ReactElement {
           <AppTextInput
             aria-label={name.charAt(0).toUpperCase() + name.slice(1)}
             value={isTypedTextCurrent ? typed.text : storedText}
-            placeholder={storedText === '' ? '–' : '0'}
+            placeholder={storedText === '' ? '?' : '0'}
             onChangeText={handleChangeText}
             inputMode="numeric"
             selectTextOnFocus

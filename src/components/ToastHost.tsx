@@ -24,7 +24,9 @@ function ToastCard({ type, text1, text2 }: ToastConfigParams<unknown>): ReactEle
   const { colors } = useTheme();
   const { icon, iconColor, background } = VARIANT_STYLES[type as ToastType];
   return (
-    <View style={[styles.card, { backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.card, { backgroundColor: colors[background], borderColor: colors[iconColor] }]}
+    >
       <Icon name={icon} color={iconColor} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{text1}</AppText>

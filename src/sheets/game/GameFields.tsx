@@ -62,7 +62,6 @@ export const GameFields = memo(function GameFields(props: Props): ReactElement {
       <ChipGroup
         label="Category"
         isLabelHidden
-        isScrollable
         options={GAME_CATEGORIES}
         value={category}
         getLabel={option => CATEGORY_LABELS[option]}

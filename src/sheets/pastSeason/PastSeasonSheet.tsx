@@ -124,7 +124,6 @@ export function PastSeasonSheet({ season }: { season?: PastSeason }): ReactEleme
       <ChipGroup
         label="Category"
         isLabelHidden
-        isScrollable
         options={GAME_CATEGORIES}
         value={draft.category}
         getLabel={category => CATEGORY_LABELS[category]}
