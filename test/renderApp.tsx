@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../App';
 import { createDevice } from './testDevice';
@@ -7,7 +8,7 @@ const FRAME = { x: 0, y: 0, width: 390, height: 844 };
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 /** The tab navigator and the virtualised lists update their state once more, on timers of up to 50 ms. */
-const waitForDeferredUpdates = () => act(() => new Promise(resolve => setTimeout(resolve, 60)));
+const waitForDeferredUpdates = () => act(() => sleep(60));
 
 /** Renders the whole app on `device` and waits for the launch to end. */
 export async function renderApp(device) {
