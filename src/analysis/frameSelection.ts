@@ -4,7 +4,7 @@ import { TIMESTAMP_TOLERANCE_MS } from './timeSeries';
 /** Returns the ascending `timestampsMs` that lie in the segment's range, thinned to its frame rate. */
 export function selectFrameTimestamps(
   timestampsMs: readonly number[],
-  { startMs, endMs, maxFrameRate }: VideoSegment,
+  { startMs, endMs, maxFrameRate }: Pick<VideoSegment, 'startMs' | 'endMs' | 'maxFrameRate'>,
 ): number[] {
   const inRange = timestampsMs.filter(timeMs => timeMs >= startMs && timeMs <= endMs);
   if (maxFrameRate === null) return inRange;

@@ -2,6 +2,7 @@ import type { PoseEstimator, PoseFrame } from '../platform/PoseEstimator';
 import type { VideoInfo } from '../platform/VideoDecoder';
 import { getMidHip, getTorsoLength, toBodyFrames, type PoseClip } from './bodyFrames';
 import { computeFormMetrics } from './formMetrics';
+import { selectFrameTimestamps } from './frameSelection';
 import { getDistance } from './geometry';
 import { findNeighbors, sliceByTime } from './timeSeries';
 import type { AnalysisOptions, TimeRange } from './types';
@@ -46,9 +47,10 @@ function estimateFrameCounts(
   range: TimeRange,
   slowMotionFactor: number,
 ): { total: number; coarse: number; dense: number } {
-  const total = videoInfo.frameTimestampsMs.filter(
-    timeMs => timeMs >= range.startMs && timeMs <= range.endMs,
-  ).length;
+  const total = selectFrameTimestamps(videoInfo.frameTimestampsMs, {
+    ...range,
+    maxFrameRate: null,
+  }).length;
   const durationMs = Math.max(1, range.endMs - range.startMs) / slowMotionFactor;
   return {
     total,

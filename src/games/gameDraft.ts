@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../calendar/calendarDate';
-import { findFutureDateError, findGameErrors, type GameErrors, type GameInput } from './gameRules';
+import { findFutureDateError } from '../calendar/dateRules';
+import { findGameErrors, type GameErrors, type GameInput } from './gameRules';
 import { isCountInRange } from './lineRules';
 import {
   EMPTY_BATTING_LINE,

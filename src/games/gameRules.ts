@@ -1,4 +1,4 @@
-import { isCalendarDate, MIN_YEAR, type CalendarDate } from '../calendar/calendarDate';
+import { findInvalidDateError } from '../calendar/dateRules';
 import type { RecordInput } from '../profiles/types';
 import type { FieldErrors } from '../text/fieldErrors';
 import { countCharacters, formatInteger } from '../text/textFormat';
@@ -48,8 +48,8 @@ export function findGameErrors(game: GameInput): GameErrors {
     ...findScoreErrors(game),
     ...(batting && prefixErrors('batting', findBattingErrors(batting, MAX_GAME_STAT_VALUE))),
     ...(pitching && prefixErrors('pitching', findPitchingErrors(pitching, MAX_GAME_STAT_VALUE))),
+    ...findInvalidDateError(game.date),
   };
-  if (!isCalendarDate(game.date)) errors.date = `Choose a real date in ${MIN_YEAR} or later.`;
   if (countCharacters(game.opponent) > MAX_OPPONENT_LENGTH) {
     errors.opponent = `Keep the opponent to ${MAX_OPPONENT_LENGTH} characters.`;
   }
@@ -63,13 +63,4 @@ export function findGameErrors(game: GameInput): GameErrors {
     errors.lines = NO_LINE_MESSAGE;
   }
   return errors;
-}
-
-/** `storedDate` stays valid, since travel to the west can put a stored date in the future. */
-export function findFutureDateError(
-  date: CalendarDate,
-  today: CalendarDate,
-  storedDate?: CalendarDate,
-): FieldErrors<'date'> {
-  return date > today && date !== storedDate ? { date: 'The date can’t be in the future.' } : {};
 }

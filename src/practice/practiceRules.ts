@@ -1,4 +1,5 @@
-import { isCalendarDate, MIN_YEAR, type CalendarDate } from '../calendar/calendarDate';
+import type { CalendarDate } from '../calendar/calendarDate';
+import { findInvalidDateError } from '../calendar/dateRules';
 import { describeCountRange, isCountInRange, prefixErrors } from '../games/lineRules';
 import type { FieldErrors } from '../text/fieldErrors';
 import { countCharacters } from '../text/textFormat';
@@ -27,8 +28,7 @@ export function findItemErrors({ minutes, reps, note }: PracticeItem): ItemError
 
 /** The rules for a stored session, shared by the form and the import. Items are keyed `items.0.reps`. */
 export function findPracticeErrors({ date, items }: PracticeInput): FieldErrors<string> {
-  const errors: FieldErrors<string> = {};
-  if (!isCalendarDate(date)) errors.date = `Choose a real date in ${MIN_YEAR} or later.`;
+  const errors: FieldErrors<string> = findInvalidDateError(date);
   if (items.length === 0 || items.length > MAX_ITEM_COUNT) {
     errors.items = `A session holds 1 to ${MAX_ITEM_COUNT} drills.`;
   }

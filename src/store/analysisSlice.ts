@@ -93,7 +93,7 @@ export function createAnalysisSlice(context: SliceContext): AnalysisSlice {
       const request = { analysis: queued, thumbnailName, onProgress, signal };
       const result = isRunning ? await runAnalysis(dependencies, request) : null;
       if (result === null || signal.aborted) {
-        await updateAnalysis(previous ?? { ...queued, status: 'cancelled' });
+        await recordStatus(previous ?? { ...queued, status: 'cancelled' }, previous);
       } else if (previous && result.analysis.failureReason) {
         restoreResult(previous, result.analysis.failureReason);
       } else if ((await updateAnalysis(result.analysis, result.track)) && result.track) {

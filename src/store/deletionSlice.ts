@@ -31,7 +31,6 @@ export function createDeletionSlice(context: SliceContext): DeletionSlice {
 
     async deleteAllData() {
       // The records go last: until then Settings is still shown, and the user can retry a failure.
-      await get().discardAnswer();
       await get().deleteModel();
       await get().removeSharedFiles();
       await commitRecordChange(context, {

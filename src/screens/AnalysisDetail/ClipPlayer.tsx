@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -42,11 +42,10 @@ function FrameBadge({
   timeline: ClipTimeline;
 }): ReactElement {
   const frameIndex = useStore(playback, state => state.frameIndex);
+  const peakFrameIndex = useMemo(() => getPeakFrameIndex(timeline), [timeline]);
   const position = `Frame ${frameIndex + 1} of ${timeline.timestampsMs.length}`;
   return (
-    <MediaBadge
-      label={joinDetails([position, frameIndex === getPeakFrameIndex(timeline) && 'peak speed'])}
-    />
+    <MediaBadge label={joinDetails([position, frameIndex === peakFrameIndex && 'peak speed'])} />
   );
 }
 

@@ -48,7 +48,7 @@ export function ChatStatus(): ReactElement | null {
 
   const failure = answerFailure?.questionId === lastMessage?.id ? answerFailure : null;
   return (
-    <View style={styles.detail}>
+    <View style={styles.status}>
       <Notice {...(hasLoadFailed ? LOAD_FAILURE : describeMissingAnswer(failure))} />
       <Button
         variant="secondary"
@@ -62,5 +62,5 @@ export function ChatStatus(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  detail: { gap: spacing.sm, paddingVertical: spacing.sm },
+  status: { gap: spacing.sm, paddingVertical: spacing.sm },
 });

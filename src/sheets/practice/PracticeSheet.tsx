@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatLongDate } from '../../calendar/dateFormat';
+import { findFutureDateError } from '../../calendar/dateRules';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/icons/Icon';
@@ -12,7 +13,6 @@ import { useCloseSheet, useOpenSheet } from '../../components/sheet/sheetContext
 import { showToast } from '../../components/toast';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useDraft } from '../../components/useDraft';
-import { findFutureDateError } from '../../games/gameRules';
 import { createItem, repeatItems } from '../../practice/practiceDraft';
 import { describeItems, formatMinutes } from '../../practice/practiceFormat';
 import {
